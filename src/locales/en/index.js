@@ -1,0 +1,31 @@
+import backup from './backup';
+import booths from './booths';
+import common from './common';
+import offers from './offers';
+import pickups from './pickups';
+import plan from './plan';
+import pos from './pos';
+import productImport from './productImport';
+import records from './records';
+import recovery from './recovery';
+import salesExport from './salesExport';
+import settlement from './settlement';
+import setup from './setup';
+import stats from './stats';
+
+export default [
+  backup,
+  booths,
+  common,
+  offers,
+  pickups,
+  plan,
+  pos,
+  productImport,
+  records,
+  recovery,
+  salesExport,
+  settlement,
+  setup,
+  stats,
+];
