@@ -1,0 +1,3 @@
+export function listBoothSummaries(connection) {
+  return connection.getAll('SELECT id, name FROM booths ORDER BY created_at DESC');
+}

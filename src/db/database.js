@@ -1,0 +1,70 @@
+import { AppError } from '../utils/AppError';
+import { assertBoothWritable } from './boothAccess';
+import { createConnection } from './connection';
+import { migrateDatabase } from './migrations';
+
+/** Opens, checks and migrates the database. A failure closes the connection and leaves the file as it was. */
+export async function openDatabase({ databaseFile, createId }) {
+  const handle = await databaseFile.open();
+  const connection = createConnection(handle, createId);
+  try {
+    await connection.executeScript('PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL;');
+    await assertIntegrity(connection);
+    await migrateDatabase(connection);
+  } catch (error) {
+    await handle.closeAsync();
+    throw error;
+  }
+  return createDatabase(connection, handle);
+}
+
+async function assertIntegrity(connection) {
+  const { quickCheck } = await connection.getFirst('PRAGMA quick_check(1)');
+  if (quickCheck !== 'ok') throw new AppError('database_damaged', `quick_check returned: ${quickCheck}`);
+}
+
+/** Serializes all access to the one connection. An operation is a function `(connection, params) => Promise`. */
+function createDatabase(connection, handle) {
+  const listeners = new Set();
+  let queueTail = Promise.resolve();
+
+  function enqueueTask(task) {
+    const result = queueTail.then(task);
+    queueTail = Promise.allSettled([result]);
+    return result;
+  }
+
+  function read(operation, params = {}) {
+    return enqueueTask(() => operation(connection, params));
+  }
+
+  /**
+   * Runs `operation` in a transaction, then notifies subscribers unless `isSilent`.
+   * Rejects when the booth `params.boothId` is read-only, unless `isReadOnlyExempt`.
+   */
+  async function write(operation, params = {}, { isReadOnlyExempt = false, isSilent = false } = {}) {
+    const result = await enqueueTask(() =>
+      connection.runTransaction(async () => {
+        if (!isReadOnlyExempt) await assertBoothWritable(connection, params.boothId);
+        return operation(connection, params);
+      }),
+    );
+    if (!isSilent) notifySubscribers();
+    return result;
+  }
+
+  function subscribe(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  }
+
+  function notifySubscribers() {
+    listeners.forEach((listener) => listener());
+  }
+
+  function close() {
+    return enqueueTask(() => handle.closeAsync());
+  }
+
+  return { read, write, subscribe, notifySubscribers, close };
+}
