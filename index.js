@@ -1,0 +1,12 @@
+import { registerRootComponent } from 'expo';
+
+import App from './App';
+import { createDeviceServices } from './src/services/deviceServices';
+
+const services = createDeviceServices();
+
+function ReleaseApp() {
+  return <App services={services} />;
+}
+
+registerRootComponent(ReleaseApp);

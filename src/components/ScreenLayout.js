@@ -1,0 +1,31 @@
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { palette, space } from '../constants/theme';
+import ScreenHeader from './ScreenHeader';
+import { sharedStyles } from './sharedStyles';
+
+/**
+ * The frame of a stack screen: a header, `children`, and a `footer` for the main action that stays above the keyboard.
+ * Other props go to ScreenHeader.
+ */
+export default function ScreenLayout({ footer, children, ...headerProps }) {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={sharedStyles.fill}>
+      <ScreenHeader {...headerProps} />
+      <View style={[sharedStyles.fill, !footer && { paddingBottom: insets.bottom }]}>{children}</View>
+      {footer && (
+        <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, space.md) }]}>
+          <View style={[sharedStyles.centeredColumn, styles.footerContent]}>{footer}</View>
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: palette.divider, backgroundColor: palette.card },
+  footerContent: { gap: space.xs, paddingHorizontal: space.page },
+});

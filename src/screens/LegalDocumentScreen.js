@@ -1,0 +1,5 @@
+import ScreenLayout from '../components/ScreenLayout';
+
+export default function LegalDocumentScreen() {
+  return <ScreenLayout title="LegalDocument" />;
+}

@@ -1,0 +1,5 @@
+import ScreenLayout from '../components/ScreenLayout';
+
+export default function OfferListScreen() {
+  return <ScreenLayout title="OfferList" />;
+}

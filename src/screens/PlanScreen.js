@@ -1,0 +1,5 @@
+import ScreenLayout from '../components/ScreenLayout';
+
+export default function PlanScreen() {
+  return <ScreenLayout title="Plan" />;
+}

@@ -1,0 +1,5 @@
+import HubTabLayout from '../components/HubTabLayout';
+
+export default function PointOfSaleScreen() {
+  return <HubTabLayout />;
+}

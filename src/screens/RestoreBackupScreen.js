@@ -1,0 +1,5 @@
+import ScreenLayout from '../components/ScreenLayout';
+
+export default function RestoreBackupScreen() {
+  return <ScreenLayout title="RestoreBackup" />;
+}
