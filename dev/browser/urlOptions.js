@@ -1,0 +1,15 @@
+/**
+ * Reads `?scenario=demo&language=ko&plan=paid&planError=network&planLatency=1000`.
+ * It then removes the query string, so that a reload keeps the data instead of loading the scenario again.
+ */
+export function consumeUrlOptions() {
+  const query = new URLSearchParams(window.location.search);
+  window.history.replaceState(null, '', window.location.pathname);
+
+  const optionOverrides = {};
+  if (query.has('language')) optionOverrides.languageCode = query.get('language');
+  if (query.has('plan')) optionOverrides.isPaid = query.get('plan') === 'paid';
+  if (query.has('planError')) optionOverrides.forcedError = query.get('planError') || null;
+  if (query.has('planLatency')) optionOverrides.latencyMs = Number(query.get('planLatency'));
+  return { optionOverrides, initialScenario: query.get('scenario') };
+}
