@@ -1,4 +1,5 @@
 const PRESSABLE_ROLES = ['button', 'radio', 'checkbox', 'switch', 'link'];
+const SCENARIO_BOOTH_NAME = /^(Moonlight Cats|달빛 고양이|First Booth|Big Table|Wonderful Midnight|한밤의 수채화)/;
 
 function escapeRegExp(text) {
   return text.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');
@@ -22,6 +23,7 @@ function createAppDriver(page) {
       await page.getByRole('button').first().waitFor({ timeout: 120_000 });
     },
     pressButton: (name) => getButton(name).click(),
+    openBooth: () => getButton(SCENARIO_BOOTH_NAME).click(),
     openTab: (name) => page.getByRole('tab', { name }).click(),
     fillField: (label, text) => page.getByRole('textbox', { name: label, exact: true }).fill(text),
     getText: (text) => page.getByText(text, { exact: true }).filter({ visible: true }).first(),
