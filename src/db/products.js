@@ -1,3 +1,7 @@
+import { MAX_PRODUCT_COUNT } from '../constants/limits';
+import { AppError } from '../utils/AppError';
+import { getDefaultProductColor } from '../utils/colors';
+
 /** Lists the booth's undeleted products in grid order, each with the `soldQty` of its completed sales. */
 export async function listProducts(connection, { boothId }) {
   // Sums every line from a covering index and subtracts the few voided ones, which avoids a lookup per sale.
@@ -17,4 +21,38 @@ export async function listProducts(connection, { boothId }) {
     [boothId],
   );
   return rows.map((row) => ({ ...row, active: row.active === 1 }));
+}
+
+/**
+ * Appends `products` of `{ name, price, initialStock, ownerMemberId, category, color?, active?, photoName? }` to the
+ * grid and resolves with their ids. A product without `color` takes the next default one.
+ */
+export async function insertProducts(connection, { boothId, products }) {
+  const { productCount, nextPosition } = await connection.getFirst(
+    `SELECT COUNT(*) AS product_count, COALESCE(MAX(position) + 1, 0) AS next_position
+     FROM products WHERE booth_id = ? AND deleted_at IS NULL`,
+    [boothId],
+  );
+  const totalCount = productCount + products.length;
+  if (totalCount > MAX_PRODUCT_COUNT) {
+    throw new AppError('product_limit', `Product count must be at most ${MAX_PRODUCT_COUNT}, got ${totalCount}`, {
+      details: { maxCount: MAX_PRODUCT_COUNT },
+    });
+  }
+
+  const rows = products.map((product, index) => ({
+    id: connection.createId(),
+    boothId,
+    name: product.name,
+    price: product.price,
+    initialStock: product.initialStock,
+    ownerMemberId: product.ownerMemberId,
+    category: product.category,
+    color: product.color ?? getDefaultProductColor(productCount + index),
+    active: product.active ?? true,
+    photoName: product.photoName ?? null,
+    position: nextPosition + index,
+  }));
+  await connection.insertRows('products', rows);
+  return rows.map((row) => row.id);
 }
