@@ -1,1 +1,1 @@
-export default {};
+export default { stats: { segments: { sales: 'Sales', settlement: 'Settlement' } } };

@@ -1,1 +1,1 @@
-export default {};
+export default { stats: { segments: { sales: '매출', settlement: '정산' } } };
