@@ -1,0 +1,70 @@
+import { calculateBalances, findPayoutBlocker } from '../domain/balances';
+import { calculatePayouts } from '../domain/payouts';
+import { calculateSettlement } from '../domain/settlement';
+import { sumBy } from '../utils/collections';
+import { getBooth } from './booths';
+import { listExpenses } from './expenses';
+import { listMoneyHolders } from './moneyHolders';
+
+/**
+ * Resolves with the whole booth's settlement, for the screen, the shared text and the workbook:
+ *
+ *   members        `{ id, name, sharePercent, position }` in order; `memberShares` and `balances` have the same order
+ *   isEqualSplit   when true, `sharePercent` is ignored
+ *   settlement     `{ memberShares: [{ memberId, ownRevenue, poolShare, total }], revenue, poolRevenue, undistributed,
+ *                  sharePercentTotal, isSplitValid }`
+ *   expenses       `{ id, label, amount, payerMemberId, createdAt }`, oldest first
+ *   expenseTotal   the sum of their amounts
+ *   holders        `{ method, revenue, holderMemberId }` for each method that took money; the id is null until chosen
+ *   payoutBlocker  'too_few_members', 'invalid_shares', 'missing_holders' or null
+ *   balances       `{ memberId, earned, held, expensesPaid, expenseShare, undistributedKept, balance }`
+ *   payouts        `{ payerId, payeeId, amount }`
+ *
+ * `balances` and `payouts` are empty while there is a `payoutBlocker`.
+ */
+export async function getSettlementReport(connection, { boothId }) {
+  const { members, isEqualSplit } = await getBooth(connection, { boothId });
+  const ownerTotals = await listOwnerTotals(connection, boothId);
+  const expenses = await listExpenses(connection, { boothId });
+  const holders = await listMoneyHolders(connection, { boothId });
+
+  const settlement = calculateSettlement({ members, ownerTotals, isEqualSplit });
+  const balanceInputs = { members, isEqualSplit, settlement, expenses, holders };
+  const payoutBlocker = findPayoutBlocker(balanceInputs);
+  const balances = payoutBlocker ? [] : calculateBalances(balanceInputs);
+  return {
+    ...balanceInputs,
+    expenseTotal: sumBy(expenses, (expense) => expense.amount),
+    payoutBlocker,
+    balances,
+    payouts: calculatePayouts(balances),
+  };
+}
+
+/**
+ * Lists `{ id, name, color, photoName, qty, revenue }` for each product that was sold while `ownerMemberId` owned it,
+ * highest revenue first. A null `ownerMemberId` selects the pool.
+ */
+export function listOwnerProductTotals(connection, { boothId, ownerMemberId }) {
+  return connection.getAll(
+    `SELECT products.id, name, color, photo_name, qty, revenue
+     FROM (
+       SELECT product_id, SUM(qty) AS qty, SUM(unit_price * qty - discount) AS revenue
+       FROM sales JOIN sale_lines ON sale_id = sales.id
+       WHERE booth_id = ? AND status = 'completed' AND owner_member_id_snapshot IS ?
+       GROUP BY product_id
+     ) JOIN products ON products.id = product_id
+     ORDER BY revenue DESC, position`,
+    [boothId, ownerMemberId],
+  );
+}
+
+function listOwnerTotals(connection, boothId) {
+  return connection.getAll(
+    `SELECT owner_member_id_snapshot AS owner_member_id, SUM(unit_price * qty - discount) AS revenue
+     FROM sales JOIN sale_lines ON sale_id = sales.id
+     WHERE booth_id = ? AND status = 'completed'
+     GROUP BY owner_member_id_snapshot`,
+    [boothId],
+  );
+}
