@@ -1,1 +1,6 @@
-export default {};
+export default {
+  offers: {
+    tierTerms: '{{qty, integer}} for {{price, won}}',
+    bundleTerms: 'Set of {{qty, integer}} for {{price, won}}',
+  },
+};
