@@ -1,0 +1,43 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDatabase } from '../context/DatabaseContext';
+import { useServices } from '../context/ServicesContext';
+import { useToastActions } from '../context/ToastContext';
+import { BACKUP_MIME_TYPE, createBackup } from '../services/backups';
+import { describeError } from '../utils/AppError';
+import { useAsyncAction } from './useAsyncAction';
+
+const LAST_BACKUP_KEY = 'lastBackupAt';
+
+/** Returns `{ shareBackup, isBackingUp, lastBackupAt }`. `lastBackupAt` is null when no backup file was ever made. */
+export function useBackupSharing() {
+  const { t } = useTranslation();
+  const database = useDatabase();
+  const { files, photoStore, settings } = useServices();
+  const { showToast } = useToastActions();
+  const [lastBackupAt, setLastBackupAt] = useState(null);
+
+  useEffect(() => {
+    settings.getValue(LAST_BACKUP_KEY).then(setLastBackupAt);
+  }, [settings]);
+
+  function reportFailure(error) {
+    showToast({ tone: 'error', title: t('backup.failed'), message: describeError(t, error, 'backup.checkStorage') });
+  }
+
+  const [shareBackup, isBackingUp] = useAsyncAction(async () => {
+    try {
+      const { fileName, bytes, createdAt } = await createBackup({ database, photoStore });
+      const uri = await files.writeOutboxFile({ fileName, bytes });
+      // Not awaited: on iOS the promise stays pending while the share sheet is open.
+      files.shareFile({ uri, mimeType: BACKUP_MIME_TYPE }).catch(reportFailure);
+      setLastBackupAt(createdAt);
+      await settings.setValue(LAST_BACKUP_KEY, createdAt);
+    } catch (error) {
+      reportFailure(error);
+    }
+  });
+
+  return { shareBackup, isBackingUp, lastBackupAt };
+}
