@@ -18,6 +18,8 @@ export const MAX_STOCK = 99_999;
 
 export const MAX_PRODUCT_COUNT = 2_000;
 export const MAX_MEMBER_COUNT = 50;
+export const MAX_OFFER_TIER_COUNT = 5;
+export const MAX_IMPORT_ROW_COUNT = 10_000;
 export const MAX_EXPORT_LINE_COUNT = 100_000;
 
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
