@@ -1,24 +1,39 @@
-import ListRow from '../components/ListRow';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import ActiveBoothList from '../components/booths/ActiveBoothList';
+import BoothListHeader from '../components/booths/BoothListHeader';
+import EmptyBoothList from '../components/booths/EmptyBoothList';
+import LoadingState from '../components/LoadingState';
 import QueryContent from '../components/QueryContent';
-import ScrollPage from '../components/ScrollPage';
-import { listBoothSummaries } from '../db/boothSummaries';
+import { sharedStyles } from '../components/sharedStyles';
+import { getBoothOverview } from '../db/boothSummaries';
 import { useDatabaseQuery } from '../hooks/useDatabaseQuery';
+import { useStoredSetting } from '../hooks/useStoredSetting';
+import { useToday } from '../hooks/useToday';
 
 export default function BoothListScreen({ navigation }) {
-  const query = useDatabaseQuery(listBoothSummaries);
+  const insets = useSafeAreaInsets();
+  const today = useToday();
+  const overviewQuery = useDatabaseQuery(getBoothOverview, { archived: false, day: today });
+  const [lastBoothId, setLastBoothId] = useStoredSetting('lastBoothId');
+
+  function openBooth(booth) {
+    setLastBoothId(booth.id);
+    navigation.navigate('BoothHub', { boothId: booth.id });
+  }
+
+  function renderOverview(overview) {
+    if (overview.booths.length === 0) return <EmptyBoothList archivedCount={overview.archivedCount} />;
+    // Waiting for the setting keeps the cards from being reordered under the user's finger.
+    if (lastBoothId === undefined) return <LoadingState />;
+    return <ActiveBoothList overview={overview} firstBoothId={lastBoothId} onOpenBooth={openBooth} />;
+  }
+
   return (
-    <QueryContent query={query}>
-      {(booths) => (
-        <ScrollPage>
-          {booths.map((booth) => (
-            <ListRow
-              key={booth.id}
-              label={booth.name}
-              onPress={() => navigation.navigate('BoothHub', { boothId: booth.id })}
-            />
-          ))}
-        </ScrollPage>
-      )}
-    </QueryContent>
+    <View style={[sharedStyles.fill, { paddingTop: insets.top }]}>
+      <BoothListHeader />
+      <QueryContent query={overviewQuery}>{renderOverview}</QueryContent>
+    </View>
   );
 }

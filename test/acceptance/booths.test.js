@@ -1,0 +1,13 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '../support/renderApp';
+import { listRows } from '../support/testDatabase';
+
+test('acceptance check 1: a fresh install shows "No booths yet" and has no data', async () => {
+  const { database } = await renderApp();
+
+  expect(screen.getByText('No booths yet')).toBeOnTheScreen();
+  for (const table of ['booths', 'members', 'products', 'sales', 'sale_lines', 'pickup_scans']) {
+    expect(await listRows(database, table)).toEqual([]);
+  }
+});
