@@ -10,10 +10,12 @@ import { sharedStyles } from './sharedStyles';
 /**
  * A controlled text input. Without `label`, pass `aria-label`. `prefix` and `suffix` are strings drawn inside the box.
  * `counterLimit` shows a length counter and never blocks typing, because a native limit breaks Hangul composition.
+ * With `isErrorTextHidden`, `error` only marks the box: the caller draws the message, such as under a row of fields.
  */
 export default function TextField({
   label,
   error,
+  isErrorTextHidden = false,
   hint,
   prefix,
   suffix,
@@ -32,7 +34,7 @@ export default function TextField({
   }
 
   return (
-    <FieldFrame label={label} error={error} hint={hint} style={style}>
+    <FieldFrame label={label} error={isErrorTextHidden ? undefined : error} hint={hint} style={style}>
       <View
         style={[
           sharedStyles.fieldBox,
