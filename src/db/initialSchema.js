@@ -90,8 +90,9 @@ CREATE TABLE sale_lines (
   owner_member_id_snapshot TEXT REFERENCES members,
   position INTEGER NOT NULL CHECK (position >= 0)
 ) STRICT;
-CREATE INDEX sale_lines_by_sale ON sale_lines (sale_id, position);
-CREATE INDEX sale_lines_by_product ON sale_lines (product_id, qty);
+-- The trailing columns let Stats add up lines without reading the table.
+CREATE INDEX sale_lines_by_sale ON sale_lines (sale_id, position, product_id, qty, unit_price, discount);
+CREATE INDEX sale_lines_by_product ON sale_lines (product_id, qty, unit_price, discount);
 CREATE INDEX sale_lines_by_owner ON sale_lines (owner_member_id_snapshot);
 
 -- A cart's id becomes the id of its sale. The booth's current cart is the one without held_at.

@@ -1,5 +1,22 @@
 import { PAYMENT_METHODS } from '../constants/paymentMethods';
+import { sumBy } from '../utils/collections';
 import { getDayRange } from '../utils/dates';
+
+/**
+ * Resolves with `{ revenue, saleCount, unitCount, methodTotals, productTotals }` of the completed sales on `day`,
+ * or of all of them when `day` is null.
+ */
+export async function getSaleTotals(connection, { boothId, day = null }) {
+  const methodTotals = await listMethodTotals(connection, { boothId, day });
+  const productTotals = await listProductTotals(connection, { boothId, day });
+  return {
+    revenue: sumBy(methodTotals, (methodTotal) => methodTotal.revenue),
+    saleCount: sumBy(methodTotals, (methodTotal) => methodTotal.saleCount),
+    unitCount: sumBy(productTotals, (productTotal) => productTotal.qty),
+    methodTotals,
+    productTotals,
+  };
+}
 
 /** Lists `{ method, saleCount, revenue }` of completed sales for every payment method, used or not. */
 export async function listMethodTotals(connection, { boothId, day = null }) {
@@ -13,5 +30,33 @@ export async function listMethodTotals(connection, { boothId, day = null }) {
   );
   return PAYMENT_METHODS.map(
     (method) => rows.find((row) => row.method === method) ?? { method, saleCount: 0, revenue: 0 },
+  );
+}
+
+/**
+ * Lists each product with the `qty` and `revenue` of its completed sales on `day`, highest revenue first.
+ * A product that sold nothing is listed unless it is deleted.
+ */
+export function listProductTotals(connection, { boothId, day = null }) {
+  const { startAt, endAt } = getDayRange(day);
+  // Sums every line from a covering index and subtracts the excluded ones, which avoids a lookup per included sale.
+  return connection.getAll(
+    `WITH excluded AS (
+       SELECT product_id, SUM(qty) AS qty, SUM(unit_price * qty - discount) AS revenue
+       FROM sales JOIN sale_lines ON sale_id = sales.id
+       WHERE booth_id = ?1 AND NOT (status = 'completed' AND created_at >= ?2 AND created_at < ?3)
+       GROUP BY product_id
+     ), totals AS (
+       SELECT products.id, name, color, photo_name, owner_member_id, initial_stock, deleted_at, products.position,
+         COALESCE(SUM(sale_lines.qty), 0) - COALESCE(excluded.qty, 0) AS qty,
+         COALESCE(SUM(unit_price * sale_lines.qty - discount), 0) - COALESCE(excluded.revenue, 0) AS revenue
+       FROM products
+       LEFT JOIN excluded ON excluded.product_id = products.id
+       LEFT JOIN sale_lines ON sale_lines.product_id = products.id
+       WHERE booth_id = ?1
+       GROUP BY products.position, products.rowid
+     )
+     SELECT * FROM totals WHERE qty > 0 OR deleted_at IS NULL ORDER BY revenue DESC, qty DESC, position`,
+    [boothId, startAt, endAt],
   );
 }

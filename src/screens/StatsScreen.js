@@ -5,16 +5,23 @@ import { StyleSheet, View } from 'react-native';
 import HubTabLayout from '../components/HubTabLayout';
 import SegmentedControl from '../components/SegmentedControl';
 import { sharedStyles } from '../components/sharedStyles';
+import DayFilterChip from '../components/stats/DayFilterChip';
+import SalesPanel from '../components/stats/SalesPanel';
 import { space } from '../constants/theme';
+import { useCurrentBooth } from '../context/BoothContext';
+import { useDayFilter } from '../hooks/useDayFilter';
 
 const SEGMENTS = ['sales', 'settlement'];
 
 export default function StatsScreen() {
   const { t } = useTranslation();
   const [segment, setSegment] = useState('sales');
+  const booth = useCurrentBooth();
+  const [day, setDay] = useDayFilter(booth.id, 'stats');
+  const isSales = segment === 'sales';
 
   return (
-    <HubTabLayout>
+    <HubTabLayout action={isSales && <DayFilterChip boothId={booth.id} day={day} onChange={setDay} />}>
       <View style={[sharedStyles.centeredColumn, styles.segments]}>
         <SegmentedControl
           label={t('tabs.Stats')}
@@ -23,10 +30,11 @@ export default function StatsScreen() {
           onChange={setSegment}
         />
       </View>
+      {isSales && <SalesPanel day={day} onClearDay={() => setDay(null)} />}
     </HubTabLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  segments: { paddingHorizontal: space.page, paddingTop: space.md },
+  segments: { paddingHorizontal: space.page, paddingTop: space.md, paddingBottom: space.sm },
 });

@@ -1,0 +1,69 @@
+async function openStats(app) {
+  await app.openBooth();
+  await app.openTab(app.t('tabs.Stats'));
+}
+
+function getProductRow(app, role, index) {
+  return app.page.getByRole(role, { name: /, ₩[\d,]+$/ }).nth(index);
+}
+
+async function captureDrag(app) {
+  const chart = app.page.getByRole('img', { name: /₩/ });
+  await chart.hover({ position: { x: 80, y: 60 } });
+  await app.page.mouse.down();
+  await chart.hover({ position: { x: 150, y: 60 } });
+  await chart.hover({ position: { x: 160, y: 60 } });
+  await app.capture('drag');
+  await app.page.mouse.up();
+}
+
+module.exports = [
+  {
+    name: 'stats-demo',
+    query: { scenario: 'demo' },
+    async run(app) {
+      await openStats(app);
+      await app.page.getByRole('img', { name: /₩/ }).waitFor();
+      await app.capture('overview');
+      await captureDrag(app);
+      await getProductRow(app, 'radio', 1).click();
+      await app.capture('item');
+      await app.pressButton(app.t('stats.chart.showAll'));
+      await app.pressButton(app.t('common.allDays'));
+      await app.capture('day-menu');
+      await app.page.getByRole('radio', { name: app.t('common.today') }).click();
+      await app.capture('today');
+      await app.pressButton(app.t('stats.sum.toggle'));
+      await app.capture('sum-empty');
+      await getProductRow(app, 'checkbox', 1).click();
+      await getProductRow(app, 'checkbox', 2).click();
+      await app.capture('sum');
+      await app.pressButton(/^(Jun|준)$/);
+      await app.capture('sum-member');
+    },
+  },
+  {
+    name: 'stats-extreme',
+    query: { scenario: 'extreme' },
+    async run(app) {
+      await openStats(app);
+      await app.page.getByRole('img', { name: /₩/ }).waitFor();
+      await app.capture('overview');
+      await app.pressButton(app.t('common.allDays'));
+      await app.page.getByRole('radio', { name: app.t('common.today') }).click();
+      await getProductRow(app, 'radio', 0).click();
+      await app.capture('one-sale');
+      await app.pressButton(app.t('stats.sum.toggle'));
+      await app.pressButton(app.t('stats.sum.selectAll'));
+      await app.capture('sum');
+    },
+  },
+  {
+    name: 'stats-blank',
+    query: { scenario: 'blank' },
+    async run(app) {
+      await openStats(app);
+      await app.capture('empty');
+    },
+  },
+];
