@@ -1,5 +1,5 @@
 import { assertCanActivateBooth, getReadOnlyReason } from './boothAccess';
-import { saveMembers } from './members';
+import { listMemberUsages, saveMembers } from './members';
 
 /** Resolves with the booth, its `members` in order and its `readOnlyReason`, or with null when it does not exist. */
 export async function getBooth(connection, { boothId }) {
@@ -11,6 +11,14 @@ export async function getBooth(connection, { boothId }) {
     isEqualSplit: row.isEqualSplit === 1,
     members: await connection.getAll('SELECT * FROM members WHERE booth_id = ? ORDER BY position', [boothId]),
     readOnlyReason: await getReadOnlyReason(connection, row),
+  };
+}
+
+/** Resolves with `{ booth, memberUsages }`, which are null and empty when `boothId` is null. */
+export async function getBoothWithMemberUsages(connection, { boothId }) {
+  return {
+    booth: await getBooth(connection, { boothId }),
+    memberUsages: await listMemberUsages(connection, { boothId }),
   };
 }
 
