@@ -1,1 +1,36 @@
-export default {};
+export default {
+  records: {
+    dayFilter: 'Date',
+    voided: 'Voided',
+    emptyTitle: 'No sales yet',
+    emptyMessage: 'Each sale you confirm shows up here with its time, items and payment.',
+    startSelling: 'Start selling',
+    emptyReadOnlyTitle: 'No sales',
+    emptyReadOnlyMessage: 'Nothing was sold at this booth.',
+    emptyDayTitle: 'No sales on this day',
+    emptyDayMessage: 'Your other sales are under All days.',
+    showAllDays: 'Show all days',
+    nextPageError: 'Could not load older sales.',
+  },
+  saleDetails: {
+    title: 'Sale details',
+    lineDiscount: 'Discount {{amount, won}}',
+    total: 'Total',
+    received: 'Received',
+    change: 'Change',
+    editMethod: 'Edit payment method',
+    methodTitle: 'How was it paid?',
+    exactCash: 'Counts as Exact, with no change.',
+    methodSaved: 'Payment method changed',
+    void: 'Void',
+    voidTitle: 'Void this sale?',
+    voidMessage: '{{total, won}} comes off your totals and the items go back in stock. This cannot be undone.',
+    confirmVoid: 'Void sale',
+    keepSale: 'Keep sale',
+    voidSaved: 'Sale voided',
+    voidedAt: 'Voided on {{dateTime}}',
+  },
+  errors: {
+    cash_total_limit: 'A total above {{maxAmount, won}} cannot be paid in cash.',
+  },
+};

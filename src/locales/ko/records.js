@@ -1,1 +1,36 @@
-export default {};
+export default {
+  records: {
+    dayFilter: '날짜',
+    voided: '취소됨',
+    emptyTitle: '아직 판매 내역이 없어요',
+    emptyMessage: '판매할 때마다 시간, 굿즈, 결제 수단이\n여기에 기록돼요.',
+    startSelling: '판매 시작하기',
+    emptyReadOnlyTitle: '판매 내역이 없어요',
+    emptyReadOnlyMessage: '이 부스에서 판매한 굿즈가 없어요.',
+    emptyDayTitle: '이날은 판매 내역이 없어요',
+    emptyDayMessage: '다른 날의 판매는 전체 기간에 있어요.',
+    showAllDays: '모든 내역 보기',
+    nextPageError: '이전 내역을 불러오지 못했어요.',
+  },
+  saleDetails: {
+    title: '판매 상세',
+    lineDiscount: '할인 {{amount, won}}',
+    total: '합계',
+    received: '받은 금액',
+    change: '거스름돈',
+    editMethod: '수정, 결제 수단',
+    methodTitle: '어떻게 결제받았나요?',
+    exactCash: '거스름돈 없이 딱 맞게 받은 것으로 기록해요.',
+    methodSaved: '결제 수단을 바꿨어요',
+    void: '판매 취소',
+    voidTitle: '이 판매를 취소할까요?',
+    voidMessage: '매출에서 {{total, won}}이 빠지고 재고가 돌아와요. 취소는 되돌릴 수 없어요.',
+    confirmVoid: '판매 취소하기',
+    keepSale: '그대로 두기',
+    voidSaved: '판매를 취소했어요',
+    voidedAt: '{{dateTime}}에 취소했어요',
+  },
+  errors: {
+    cash_total_limit: '{{maxAmount, won}}이 넘는 금액은 현금으로 받을 수 없어요.',
+  },
+};

@@ -1,0 +1,66 @@
+async function openRecords(app) {
+  await app.openBooth();
+  await app.openTab(app.t('tabs.Records'));
+}
+
+function openCompletedSale(app, method) {
+  return app.pressButton(new RegExp(`×.* · ${app.t(`methods.${method}`)}, ₩[\\d,]+$`));
+}
+
+module.exports = [
+  {
+    name: 'records-demo',
+    query: { scenario: 'demo' },
+    async run(app) {
+      await openRecords(app);
+      await app.capture('list');
+      await openCompletedSale(app, 'cash');
+      await app.capture('details');
+      await app.pressButton(app.t('saleDetails.void'));
+      await app.capture('void');
+      await app.pressButton(app.t('saleDetails.confirmVoid'));
+      await app.capture('voided');
+      await app.pressButton(new RegExp(`, ${app.t('records.voided')}$`));
+      await app.capture('voided-details');
+
+      await app.pressButton(app.t('common.done'));
+      await openCompletedSale(app, 'transfer');
+      await app.pressButton(app.t('saleDetails.editMethod'));
+      await app.capture('method');
+    },
+  },
+  {
+    name: 'records-archived',
+    query: { scenario: 'demo' },
+    async run(app) {
+      await app.pressButton(app.t('archivedBooths.title'));
+      await app.pressButton(/^(Paper Garden|종이 정원)/);
+      await app.openTab(app.t('tabs.Records'));
+      await openCompletedSale(app, 'transfer');
+      await app.capture('details');
+      await app.pressButton(app.t('common.done'));
+      await app.pressButton(app.t('common.today'));
+      await app.capture('empty-day');
+    },
+  },
+  {
+    name: 'records-blank',
+    query: { scenario: 'blank' },
+    async run(app) {
+      await openRecords(app);
+      await app.capture('empty');
+    },
+  },
+  {
+    name: 'records-extreme',
+    query: { scenario: 'extreme' },
+    async run(app) {
+      await openRecords(app);
+      await app.capture('list');
+      await openCompletedSale(app, 'transfer');
+      await app.capture('details');
+      await app.pressButton(app.t('saleDetails.editMethod'));
+      await app.capture('method');
+    },
+  },
+];
