@@ -1,1 +1,97 @@
-export default {};
+export default {
+  productImport: {
+    title: 'Import items',
+    source: 'Import from',
+    modes: { file: 'Excel file', paste: 'Paste rows' },
+    chooseFile: 'Choose file',
+    pastedRows: 'Pasted rows',
+    pastePlaceholder: 'Copy the cells in your spreadsheet, then paste them here.',
+    readFailed: 'The file could not be opened. Save it on this phone and choose it again.',
+    guideTitle: 'Use the list you already have',
+    sample: {
+      header: 'Name|Price|Stock|Owner|Category',
+      first: 'Sticker|3,000|50|Mina|Paper',
+      second: 'Keyring|7,000|20|Jun|Acrylic',
+      third: 'Postcard|2,000|||',
+    },
+    tips: {
+      columns: 'Each row needs a name and a price. Stock, owner and category are optional.',
+      headers: 'With English or Korean headers, columns can be in any order. Without them, use this order.',
+      preview: 'You see a preview before anything is added.',
+    },
+
+    preview: 'Preview',
+    changeSource: 'Change',
+    sheets: 'Sheets',
+    selectedCount_one: '{{count, integer}} item to add',
+    selectedCount_other: '{{count, integer}} items to add',
+    skippedCount_one: '{{count, integer}} row will be left out',
+    skippedCount_other: '{{count, integer}} rows will be left out',
+    notSavedYet: 'Nothing is saved yet',
+    readByPosition: 'There is no header, so the columns were read as name, price, stock, owner and category.',
+    ignoredHeaders: 'Columns not used: {{headers}}',
+    ignoredRows_one: 'Skipped as a title or total: row {{rowNumbers}}',
+    ignoredRows_other: 'Skipped as titles or totals: rows {{rowNumbers}}',
+    sections: {
+      owners: { title: 'Unknown owners', hint: 'These names match no single member.' },
+      errors: { title: 'Rows with a problem', hint: 'Fix them and import again, or go on without them.' },
+      duplicates: { title: 'Duplicate names', hint: 'Tick any to add as a separate item.' },
+      products: { title: 'New items', hint: 'Added to the POS in this order.' },
+    },
+    selectAll: 'Select all',
+    deselectAll: 'Deselect all',
+    row: 'Row {{rowNumber}}',
+    stock: 'Stock {{initialStock, integer}}',
+    duplicates: {
+      existing: 'Row {{rowNumber}} · Already in this booth',
+      repeated: 'Row {{rowNumber}} · Repeats an earlier row',
+    },
+    rowErrors: {
+      header_required:
+        'Comma-separated rows need a header such as “name,price”, because the comma in “Sticker,3,000” could be part of the price.',
+      name_column_missing: 'No column is headed “Name”. Rename the column that has the item names.',
+      price_column_missing: 'No column is headed “Price”. Rename the column that has the prices.',
+      ambiguous_comma: 'A comma seems to split a value. Write 3000, or put the value in quotes: "3,000".',
+      formula_error: 'A formula shows the error {{cellText}}',
+      name_missing: 'The name is empty.',
+      name_too_long: 'The name is longer than {{maxNameLength, integer}} characters.',
+      price_missing: 'The price is empty.',
+      price_not_whole_number: 'The price “{{cellText}}” must be a whole number, such as 3,000.',
+      price_too_large: 'The price is over {{maxPrice, won}}.',
+      stock_not_whole_number: 'The stock “{{cellText}}” must be a whole number, or empty.',
+      stock_too_large: 'The stock is over {{maxStock, integer}}.',
+      category_too_long: 'The category is longer than {{maxCategoryLength, integer}} characters.',
+    },
+
+    chooseOwner: 'Choose',
+    ownerQuestion: 'Who is “{{ownerName}}”?',
+    addMember: 'Add as a new member',
+    addMemberHint: 'Set their share later in the booth editor.',
+    newMember: 'New member',
+    sharedHint: 'Sales of these items go to the shared pool.',
+    blockers: {
+      owner_undecided: 'Choose who each unknown owner is.',
+      product_limit:
+        'A booth holds up to {{maxCount, integer}} items. This one has room for {{remainingCapacity, integer}} more.',
+    },
+    add_one: 'Add {{count, integer}} item',
+    add_other: 'Add {{count, integer}} items',
+    added_one: '{{count, integer}} item added',
+    added_other: '{{count, integer}} items added',
+  },
+  errors: {
+    import_not_workbook: 'This is not an Excel workbook. Save or export your list as an .xlsx file and choose that.',
+    import_text_file: 'This is a CSV or text file. Save it as .xlsx, or copy its rows and use Paste rows.',
+    import_legacy_or_encrypted:
+      'This file has a password or an old format such as .xls. Save it as .xlsx without a password.',
+    import_damaged: 'This workbook is damaged or incomplete. Save it again, or copy its rows and use Paste rows.',
+    import_too_large:
+      'This is larger than {{maxMegabytes, integer}} MB. Import a copy with only the item list, without pictures.',
+    import_too_large_unpacked:
+      'This workbook is larger than {{maxMegabytes, integer}} MB once opened. Import a copy with only the item list.',
+    import_too_many_rows:
+      'One sheet has {{rowCount, integer}} rows, and a booth holds up to {{maxProductCount, integer}} items. Import a copy with only the item list.',
+    import_unmatched_quote: 'Row {{rowNumber}} has a misplaced quotation mark. Remove it, or quote the whole value.',
+    import_empty: 'No item rows were found. Each row needs a name and a price.',
+  },
+};
