@@ -1,3 +1,16 @@
+import { sumExpenses } from '../domain/balances';
+import { getBooth } from './booths';
+import { getDayTotals } from './saleDays';
+
+/** Resolves with `{ booth, expenses, revenue, expenseTotal, netRevenue }`. */
+export async function getExpenseOverview(connection, { boothId }) {
+  const booth = await getBooth(connection, { boothId });
+  const expenses = await listExpenses(connection, { boothId });
+  const { revenue } = await getDayTotals(connection, { boothId, day: null });
+  const expenseTotal = sumExpenses(expenses);
+  return { booth, expenses, revenue, expenseTotal, netRevenue: revenue - expenseTotal };
+}
+
 /** Lists the booth's expenses, oldest first. */
 export function listExpenses(connection, { boothId }) {
   return connection.getAll('SELECT * FROM expenses WHERE booth_id = ? ORDER BY created_at, rowid', [boothId]);

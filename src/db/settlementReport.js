@@ -1,4 +1,4 @@
-import { calculateBalances, findPayoutBlocker } from '../domain/balances';
+import { calculateBalances, findPayoutBlocker, sumExpenses } from '../domain/balances';
 import { calculatePayouts } from '../domain/payouts';
 import { calculateSettlement } from '../domain/settlement';
 import { sumBy } from '../utils/collections';
@@ -24,9 +24,10 @@ import { listMoneyHolders } from './moneyHolders';
  */
 export async function getSettlementReport(connection, { boothId }) {
   const { members, isEqualSplit } = await getBooth(connection, { boothId });
-  const ownerTotals = await listOwnerTotals(connection, boothId);
   const expenses = await listExpenses(connection, { boothId });
   const holders = await listMoneyHolders(connection, { boothId });
+  const revenue = sumBy(holders, (holder) => holder.revenue);
+  const ownerTotals = await listOwnerTotals(connection, { boothId, revenue });
 
   const settlement = calculateSettlement({ members, ownerTotals, isEqualSplit });
   const balanceInputs = { members, isEqualSplit, settlement, expenses, holders };
@@ -34,7 +35,7 @@ export async function getSettlementReport(connection, { boothId }) {
   const balances = payoutBlocker ? [] : calculateBalances(balanceInputs);
   return {
     ...balanceInputs,
-    expenseTotal: sumBy(expenses, (expense) => expense.amount),
+    expenseTotal: sumExpenses(expenses),
     payoutBlocker,
     balances,
     payouts: calculatePayouts(balances),
@@ -59,12 +60,15 @@ export function listOwnerProductTotals(connection, { boothId, ownerMemberId }) {
   );
 }
 
-function listOwnerTotals(connection, boothId) {
-  return connection.getAll(
+// Sums the members' lines from the owner index without a lookup per sale. The pool is the rest of `revenue`.
+async function listOwnerTotals(connection, { boothId, revenue }) {
+  const memberTotals = await connection.getAll(
     `SELECT owner_member_id_snapshot AS owner_member_id, SUM(unit_price * qty - discount) AS revenue
-     FROM sales JOIN sale_lines ON sale_id = sales.id
-     WHERE booth_id = ? AND status = 'completed'
+     FROM sale_lines
+     WHERE owner_member_id_snapshot IN (SELECT id FROM members WHERE booth_id = ?1)
+       AND sale_id NOT IN (SELECT id FROM sales WHERE booth_id = ?1 AND status = 'voided')
      GROUP BY owner_member_id_snapshot`,
     [boothId],
   );
+  return [...memberTotals, { ownerMemberId: null, revenue: revenue - sumBy(memberTotals, (total) => total.revenue) }];
 }

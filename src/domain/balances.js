@@ -29,12 +29,16 @@ export function calculateBalances({ members, isEqualSplit, settlement, expenses,
   return members.map((member, index) => {
     const earned = settlement.memberShares[index].total;
     const held = heldAmounts[index];
-    const expensesPaid = sumBy(expenses, (expense) => (expense.payerMemberId === member.id ? expense.amount : 0));
+    const expensesPaid = sumExpenses(expenses.filter((expense) => expense.payerMemberId === member.id));
     const expenseShare = sumBy(expenseSplits, (shares) => shares[index]);
     const undistributedKept = index === largestHolderIndex ? settlement.undistributed : 0;
     const balance = earned - held + expensesPaid - expenseShare + undistributedKept;
     return { memberId: member.id, earned, held, expensesPaid, expenseShare, undistributedKept, balance };
   });
+}
+
+export function sumExpenses(expenses) {
+  return sumBy(expenses, (expense) => expense.amount);
 }
 
 // Splits like the pool, except that the payer's share includes the remainder.

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import HubTabLayout from '../components/HubTabLayout';
 import SegmentedControl from '../components/SegmentedControl';
+import SettlementPanel from '../components/settlement/SettlementPanel';
+import ShareSettlementButton from '../components/settlement/ShareSettlementButton';
 import { sharedStyles } from '../components/sharedStyles';
 import DayFilterChip from '../components/stats/DayFilterChip';
 import SalesPanel from '../components/stats/SalesPanel';
@@ -21,7 +23,9 @@ export default function StatsScreen() {
   const isSales = segment === 'sales';
 
   return (
-    <HubTabLayout action={isSales && <DayFilterChip boothId={booth.id} day={day} onChange={setDay} />}>
+    <HubTabLayout
+      action={isSales ? <DayFilterChip boothId={booth.id} day={day} onChange={setDay} /> : <ShareSettlementButton />}
+    >
       <View style={[sharedStyles.centeredColumn, styles.segments]}>
         <SegmentedControl
           label={t('tabs.Stats')}
@@ -30,7 +34,7 @@ export default function StatsScreen() {
           onChange={setSegment}
         />
       </View>
-      {isSales && <SalesPanel day={day} onClearDay={() => setDay(null)} />}
+      {isSales ? <SalesPanel day={day} onClearDay={() => setDay(null)} /> : <SettlementPanel />}
     </HubTabLayout>
   );
 }

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { palette, space } from '../../constants/theme';
+import { indexById } from '../../utils/collections';
+import AmountLine from '../AmountLine';
+import AppIcon from '../AppIcon';
+import AppText from '../AppText';
+import IconCircle from '../IconCircle';
+import MemberAvatar from '../MemberAvatar';
+
+export default function PayoutList({ members, payouts }) {
+  const { t } = useTranslation();
+  const membersById = indexById(members);
+
+  if (payouts.length === 0) {
+    return (
+      <View style={styles.emptyRow}>
+        <IconCircle icon="checkmark" tone="success" size={28} />
+        <AppText color={palette.secondary} style={styles.text}>
+          {t('payouts.none')}
+        </AppText>
+      </View>
+    );
+  }
+  return (
+    <View role="list" style={styles.list}>
+      {payouts.map(({ payerId, payeeId, amount }) => (
+        <PayoutRow
+          key={`${payerId}:${payeeId}`}
+          payer={membersById.get(payerId)}
+          payee={membersById.get(payeeId)}
+          amount={amount}
+        />
+      ))}
+    </View>
+  );
+}
+
+function PayoutRow({ payer, payee, amount }) {
+  const { t } = useTranslation();
+  const label = t('payouts.payoutLabel', { payerName: payer.name, payeeName: payee.name, amount });
+
+  return (
+    <View accessible role="listitem" aria-label={label}>
+      <AmountLine amount={amount} variant="heading" color={palette.rose} minLabelWidth="auto">
+        <PayoutParty member={payer} />
+        <AppIcon name="arrow-forward" size={16} color={palette.muted} />
+        <PayoutParty member={payee} />
+      </AmountLine>
+    </View>
+  );
+}
+
+function PayoutParty({ member }) {
+  return (
+    <>
+      <MemberAvatar member={member} size={28} />
+      <AppText weight="semibold" style={styles.text}>
+        {member.name}
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.md },
+  emptyRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,44 @@
+import { MAX_CASH_COUNT } from '../constants/limits';
+import { formatInteger } from '../utils/money';
+import { FACE_VALUES_BY_KIND, MAX_DENOMINATION_COUNT, sumDenominations } from './cashCount';
+import { parseWholeNumber } from './wholeNumber';
+
+const FACE_VALUES = Object.values(FACE_VALUES_BY_KIND).flat();
+const EMPTY_COUNT = { countedTotal: null, denominationCounts: null };
+
+export function getCountFieldName(faceValue) {
+  return `countOf${faceValue}`;
+}
+
+/** Returns the text of each field, and `mode`: 'total' or 'denominations', whichever the count was entered as. */
+export function buildCashCountFormValues({ countedTotal, denominationCounts }) {
+  const countEntries = FACE_VALUES.map((faceValue) => [
+    getCountFieldName(faceValue),
+    formatOptionalInteger(denominationCounts?.[faceValue] ?? null),
+  ]);
+  return {
+    mode: denominationCounts ? 'denominations' : 'total',
+    countedTotal: formatOptionalInteger(countedTotal),
+    ...Object.fromEntries(countEntries),
+  };
+}
+
+/** Returns `{ countedTotal, denominationCounts }`. Both are null when the mode's fields are blank or one is invalid. */
+export function parseCashCountFormValues(values) {
+  if (values.mode === 'total') {
+    return { ...EMPTY_COUNT, countedTotal: parseWholeNumber(values.countedTotal, MAX_CASH_COUNT).value ?? null };
+  }
+
+  const filledFields = FACE_VALUES.map((faceValue) => ({
+    faceValue,
+    ...parseWholeNumber(values[getCountFieldName(faceValue)], MAX_DENOMINATION_COUNT),
+  })).filter((field) => field.value !== null);
+  if (filledFields.length === 0 || filledFields.some((field) => field.errorCode)) return EMPTY_COUNT;
+
+  const denominationCounts = Object.fromEntries(filledFields.map((field) => [field.faceValue, field.value]));
+  return { countedTotal: sumDenominations(denominationCounts), denominationCounts };
+}
+
+function formatOptionalInteger(value) {
+  return value === null ? '' : formatInteger(value);
+}
