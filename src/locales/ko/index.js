@@ -1,6 +1,7 @@
 import backup from './backup';
 import booths from './booths';
 import common from './common';
+import legal from './legal';
 import offers from './offers';
 import pickups from './pickups';
 import plan from './plan';
@@ -17,6 +18,7 @@ export default [
   backup,
   booths,
   common,
+  legal,
   offers,
   pickups,
   plan,

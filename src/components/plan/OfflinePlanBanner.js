@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { usePlan } from '../../context/PlanContext';
+import { useToastActions } from '../../context/ToastContext';
+import { getCacheExpiryTime } from '../../domain/plan';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import NoticeBanner from '../NoticeBanner';
+
+const WARNING_STATUSES = ['cache_expiring', 'cache_expired'];
+
+/**
+ * Asks a subscriber to go online, from the last offline days onwards. Renders nothing otherwise.
+ * It waits for a failed check, so that it does not flash when the app opens online after a week unused.
+ */
+export default function OfflinePlanBanner({ style }) {
+  const { t } = useTranslation();
+  const formatDateAs = useDateFormatter();
+  const { showToast } = useToastActions();
+  const { status, planState, hasCheckFailed, refreshPlan } = usePlan();
+
+  const [retryCheck, isChecking] = useAsyncAction(async () => {
+    const result = await refreshPlan();
+    if (result.hasCheckFailed) {
+      showToast({ tone: 'error', title: t('plan.networkNeeded'), message: t('errors.network') });
+    }
+  });
+
+  if (!hasCheckFailed || !WARNING_STATUSES.includes(status)) return null;
+  return (
+    <NoticeBanner
+      icon="cloud-offline"
+      message={t(`plan.offline.${status}`, { deadline: formatDateAs('dateTime', getCacheExpiryTime(planState)) })}
+      actionLabel={t(isChecking ? 'plan.checking' : 'common.retry')}
+      onAction={retryCheck}
+      style={style}
+    />
+  );
+}
