@@ -3,7 +3,8 @@ import { useEffect, useMemo, useState } from 'react';
 import App from '../App';
 import { expo as appConfig } from '../app.json';
 import { createDeviceServices } from '../src/services/deviceServices';
-import { createFakePlanService } from './fakePlanService';
+import { backdatePlanCheck } from './backdatePlanCheck';
+import { createFakePlanService, DEFAULT_FAKE_PLAN_OPTIONS } from './fakePlanService';
 import DevPanel from './panel/DevPanel';
 import DevShell from './panel/DevShell';
 import { loadScenario } from './sampleData/loadScenario';
@@ -16,9 +17,9 @@ const OPTIONS_KEY = 'dev.options';
  */
 export async function createDevApp({ standIns = {}, optionOverrides = {}, initialScenario = null }) {
   const baseServices = { ...createDeviceServices(), ...standIns, appVersion: appConfig.version };
-  const defaultOptions = { languageCode: baseServices.languageCode, isPaid: false, latencyMs: 0, forcedError: null };
   const initialOptions = {
-    ...defaultOptions,
+    languageCode: baseServices.languageCode,
+    ...DEFAULT_FAKE_PLAN_OPTIONS,
     ...(await baseServices.settings.getValue(OPTIONS_KEY)),
     ...optionOverrides,
   };
@@ -27,6 +28,7 @@ export async function createDevApp({ standIns = {}, optionOverrides = {}, initia
   return function DevApp() {
     const [options, setOptions] = useState(initialOptions);
     const [pendingScenario, setPendingScenario] = useState(initialScenario);
+    const [pendingOfflineDayCount, setPendingOfflineDayCount] = useState(null);
     const [launchCount, setLaunchCount] = useState(1);
     const { languageCode } = options;
     const services = useMemo(() => ({ ...baseServices, plan, languageCode }), [languageCode]);
@@ -41,6 +43,12 @@ export async function createDevApp({ standIns = {}, optionOverrides = {}, initia
       if (pendingScenario) loadScenario(baseServices, pendingScenario).finally(() => setPendingScenario(null));
     }, [pendingScenario]);
 
+    useEffect(() => {
+      if (pendingOfflineDayCount) {
+        backdatePlanCheck(baseServices, pendingOfflineDayCount).finally(() => setPendingOfflineDayCount(null));
+      }
+    }, [pendingOfflineDayCount]);
+
     function changeOptions(changes) {
       plan.configure(changes);
       setOptions({ ...options, ...changes });
@@ -48,19 +56,27 @@ export async function createDevApp({ standIns = {}, optionOverrides = {}, initia
       if ('isPaid' in changes) restartApp();
     }
 
+    function simulateOfflineDays(dayCount) {
+      changeOptions({ isPaid: true, forcedError: 'network' });
+      setPendingOfflineDayCount(dayCount);
+    }
+
     function restartApp() {
       setLaunchCount(launchCount + 1);
     }
 
+    const isWritingData = pendingScenario !== null || pendingOfflineDayCount !== null;
     const panel = (
       <DevPanel
         options={options}
         pendingScenario={pendingScenario}
+        isWritingData={isWritingData}
         onChangeOptions={changeOptions}
         onLoadScenario={setPendingScenario}
+        onSimulateOfflineDays={simulateOfflineDays}
         onRestart={restartApp}
       />
     );
-    return <DevShell panel={panel}>{!pendingScenario && <App key={launchCount} services={services} />}</DevShell>;
+    return <DevShell panel={panel}>{!isWritingData && <App key={launchCount} services={services} />}</DevShell>;
   };
 }

@@ -1,69 +1,130 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import ActionButton from '../../src/components/ActionButton';
 import AppText from '../../src/components/AppText';
 import ChoiceField from '../../src/components/ChoiceField';
-import { space } from '../../src/constants/theme';
+import Divider from '../../src/components/Divider';
+import PillChip from '../../src/components/PillChip';
+import SegmentedControl from '../../src/components/SegmentedControl';
+import { sharedStyles } from '../../src/components/sharedStyles';
+import { palette, space } from '../../src/constants/theme';
 import { SCENARIOS } from '../sampleData/scenarios';
 
 const SCENARIO_OPTIONS = Object.entries(SCENARIOS).map(([value, { label }]) => ({ value, label }));
 
-const OPTION_FIELDS = [
-  {
-    name: 'languageCode',
-    label: 'Language',
-    options: [
-      { value: 'en', label: 'English' },
-      { value: 'ko', label: '한국어' },
-    ],
-  },
+const LANGUAGE_FIELD = {
+  name: 'languageCode',
+  label: 'Language',
+  options: [
+    { value: 'en', label: 'English' },
+    { value: 'ko', label: '한국어' },
+  ],
+};
+
+const STORE_FIELDS = [
   {
     name: 'isPaid',
-    label: 'Fake store: subscription',
+    label: 'Account',
     options: [
       { value: false, label: 'Not subscribed' },
       { value: true, label: 'Subscribed' },
     ],
   },
   {
+    name: 'isPurchasePending',
+    label: 'Purchase',
+    options: [
+      { value: false, label: 'Completes' },
+      { value: true, label: 'Stays pending' },
+    ],
+  },
+  {
     name: 'latencyMs',
-    label: 'Fake store: latency',
-    options: [0, 1_000, 5_000].map((value) => ({ value, label: `${value} ms` })),
+    label: 'Latency',
+    options: [0, 1, 5].map((seconds) => ({ value: seconds * 1_000, label: `${seconds} s` })),
   },
   {
     name: 'forcedError',
-    label: 'Fake store: forced error',
+    label: 'Error',
     options: [null, 'network', 'cancelled', 'refused'].map((value) => ({ value, label: value ?? 'none' })),
   },
 ];
 
-export default function DevPanel({ options, pendingScenario, onChangeOptions, onLoadScenario, onRestart }) {
-  return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <AppText role="heading" variant="title">
-        Dev panel
-      </AppText>
-      <ChoiceField
-        label="Load a scenario"
-        hint="Replaces all data of the dev app."
-        options={SCENARIO_OPTIONS}
-        value={pendingScenario}
-        disabled={pendingScenario !== null}
-        onChange={onLoadScenario}
-      />
-      {OPTION_FIELDS.map(({ name, ...fieldProps }) => (
-        <ChoiceField
-          key={name}
+const OFFLINE_DAY_COUNTS = [6, 8];
+
+export default function DevPanel({
+  options,
+  pendingScenario,
+  isWritingData,
+  onChangeOptions,
+  onLoadScenario,
+  onSimulateOfflineDays,
+  onRestart,
+}) {
+  function renderField({ name, ...fieldProps }) {
+    return (
+      <PanelRow key={name} label={fieldProps.label}>
+        <SegmentedControl
           {...fieldProps}
           value={options[name]}
           onChange={(value) => onChangeOptions({ [name]: value })}
+          style={styles.control}
         />
-      ))}
-      <ActionButton variant="secondary" icon="refresh" label="Relaunch app" onPress={onRestart} />
+      </PanelRow>
+    );
+  }
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <View style={styles.row}>
+        <AppText role="heading" variant="title" style={sharedStyles.fill}>
+          Dev panel
+        </AppText>
+        <PillChip variant="tinted" icon="refresh" label="Relaunch app" onPress={onRestart} />
+      </View>
+      {renderField(LANGUAGE_FIELD)}
+      <Divider style={styles.divider} />
+      <ChoiceField
+        label="Load a scenario"
+        hint="Replaces all data of the dev app, in the chosen language."
+        options={SCENARIO_OPTIONS}
+        value={pendingScenario}
+        disabled={isWritingData}
+        onChange={onLoadScenario}
+      />
+      <Divider style={styles.divider} />
+      <AppText role="heading" variant="label">
+        Fake store
+      </AppText>
+      {STORE_FIELDS.map(renderField)}
+      <PanelRow label="Pro, offline">
+        {OFFLINE_DAY_COUNTS.map((dayCount) => (
+          <PillChip
+            key={dayCount}
+            label={`For ${dayCount} days`}
+            disabled={isWritingData}
+            onPress={() => onSimulateOfflineDays(dayCount)}
+          />
+        ))}
+      </PanelRow>
     </ScrollView>
   );
 }
 
+function PanelRow({ label, children }) {
+  return (
+    <View style={styles.row}>
+      <AppText variant="small" color={palette.secondary} style={styles.rowLabel}>
+        {label}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  content: { gap: space.lg, padding: space.xl },
+  content: { gap: space.sm, padding: space.xl },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  rowLabel: { width: 76 },
+  control: { flexGrow: 1, flexBasis: 270 },
+  divider: { marginVertical: space.sm },
 });

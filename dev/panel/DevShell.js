@@ -69,6 +69,6 @@ const styles = StyleSheet.create({
     backgroundColor: palette.page,
     ...elevations.floating,
   },
-  sidePanel: { width: 380, maxHeight: '100%', borderRadius: radii.sheet, backgroundColor: palette.card },
+  sidePanel: { width: 440, maxHeight: '100%', borderRadius: radii.sheet, backgroundColor: palette.card },
   modalPanel: { flex: 1, paddingVertical: 48 },
 });
