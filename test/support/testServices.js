@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createFakePlanService } from '../../dev/fakePlanService';
+import { createTestCamera } from './testCamera';
 import { createTestDatabaseFile } from './testDatabase';
 
 /** Returns in-memory stand-ins for src/services/deviceServices.js. Their functions are Jest mocks. */
@@ -9,6 +10,7 @@ export function createTestServices(overrides = {}) {
     appVersion: '1.0.0',
     languageCode: 'en',
     createId: randomUUID,
+    camera: createTestCamera(),
     databaseFile: createTestDatabaseFile(),
     datePicker: { openDialog: jest.fn() },
     files: createTestFiles(),

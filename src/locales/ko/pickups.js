@@ -1,1 +1,96 @@
-export default {};
+export default {
+  datePatterns: { timeWithDate: 'M/d a h:mm' },
+  pickups: {
+    photographQr: 'QR 촬영',
+    statuses: { pending: '미수령', handed: '수령 완료' },
+    filters: {
+      all: '전체 {{pickupCount, integer}}',
+      pending: '미수령 {{pickupCount, integer}}',
+      handed: '수령 완료 {{pickupCount, integer}}',
+    },
+    list: {
+      search: '코드·메모 검색',
+      openDetails: '상세 보기: {{code}}',
+      handOverHint: '수령 완료로 표시해요.',
+    },
+    empty: {
+      all: {
+        title: '아직 현장수령이 없어요',
+        message: '선입금 구매자의 QR을 찍어 두면 같은 주문을 두 번 건넬 일이 없어요.',
+      },
+      readOnly: { title: '현장수령이 없어요', message: '이 부스에서 찍은 선입금 QR이 없어요.' },
+      pending: { title: '미수령 주문이 없어요', message: '등록한 주문을 모두 전달했어요.' },
+      handed: { title: '아직 전달한 주문이 없어요', message: '굿즈를 건넨 뒤 미수령 주문을 눌러 주세요.' },
+      search: { title: '검색 결과가 없어요', message: '코드 끝자리나 메모에 쓴 단어로 찾아보세요.' },
+    },
+    camera: {
+      shutter: '촬영',
+      torch: '손전등',
+      chooseCode: '어떤 코드를 등록할까요?',
+      hints: {
+        starting: '카메라를 켜는 중…',
+        ready: 'QR을 네모 안에 맞추고 찍어 주세요',
+        reading: 'QR을 읽는 중…',
+        noCode: 'QR을 못 찾았어요. 다시 찍어 주세요',
+      },
+      allow: '카메라 허용',
+      openSettings: '설정 열기',
+      undetermined: {
+        title: '카메라로 현장수령 QR을 읽어요',
+        message: '사진은 이 휴대폰에서만 읽고 바로 지워요.',
+      },
+      denied: {
+        title: '카메라 권한이 필요해요',
+        message: '현장수령 QR을 읽으려면 카메라가 필요해요. 사진은 읽은 뒤 바로 지워요.',
+      },
+      blocked: {
+        title: '카메라 권한이 꺼져 있어요',
+        message: '현장수령 QR을 읽으려면 카메라가 필요해요. 설정에서 카메라를 켜고 돌아와 주세요.',
+      },
+      unavailable: {
+        title: '카메라를 쓸 수 없어요',
+        message: '카메라가 없거나 다른 앱에서 쓰고 있어요. 코드를 직접 입력할 수도 있어요.',
+      },
+    },
+    typeCode: {
+      title: '직접 입력',
+      label: '수령 코드',
+      hint: 'QR이 없는 구매자는 선입금 폼의 주문번호를 입력해 주세요.',
+      required: '코드를 입력해 주세요.',
+    },
+    duplicate: {
+      title: '이미 등록한 코드예요',
+      pending: '{{time}}에 등록했고 아직 미수령이에요.',
+      handed: '{{time}}에 수령 완료한 주문이에요.',
+      openRecord: '기록 열기',
+      scanAnother: '다른 QR 찍기',
+    },
+    details: {
+      title: '현장수령 상세',
+      scannedAt: '{{time}} 등록',
+      fullCode: '전체 코드',
+      note: '메모',
+      notePlaceholder: '구매자 이름, 다시 오는 시간 등',
+      saveNote: '메모 저장',
+      viewOrder: '주문 보기',
+      handOver: '수령 처리',
+      keepPending: '미수령으로 두기',
+      markPending: '미수령으로 되돌리기',
+    },
+    delete: {
+      title: '이 기록을 삭제할까요?',
+      message: '메모도 함께 지워지고, 같은 코드를 다시 찍어도 중복 경고가 뜨지 않아요.',
+    },
+    toasts: {
+      handed: '수령 완료했어요',
+      pending: '미수령으로 바꿨어요',
+      noteSaved: '메모를 저장했어요',
+      deleted: '기록을 삭제했어요',
+      linkFailed: '주문을 열지 못했어요',
+      linkFailedHint: '전체 코드를 길게 눌러 복사해 주세요.',
+      settingsFailed: '설정을 열지 못했어요',
+      settingsFailedHint: '휴대폰 설정에서 완판을 찾아 카메라를 켜 주세요.',
+    },
+  },
+  errors: { pickup_code_too_long: '수령 코드는 {{maxLength, integer}}자까지 저장할 수 있어요.' },
+};
