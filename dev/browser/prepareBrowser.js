@@ -1,4 +1,6 @@
 import { createBrowserPhotoStore } from './browserPhotoStore';
+import { browserCamera } from './browserCamera';
+import { createBrowserDatabaseFile } from './browserDatabaseFile';
 import { browserDatePicker } from './browserDatePicker';
 import { browserFiles } from './browserFiles';
 import { consumeUrlOptions } from './urlOptions';
@@ -12,14 +14,17 @@ const PAGE_STYLE = `
 export async function prepareBrowser() {
   document.head.append(Object.assign(document.createElement('style'), { textContent: PAGE_STYLE }));
   const [photoStore] = await Promise.all([createBrowserPhotoStore(), loadCanvasKit(), configureQrDecoder()]);
+  const { databaseErrorCode, ...urlOptions } = consumeUrlOptions();
   const standIns = {
+    camera: browserCamera,
+    databaseFile: createBrowserDatabaseFile(databaseErrorCode),
     datePicker: browserDatePicker,
     files: browserFiles,
     haptics: { playTap() {}, playSuccess() {} },
     photoStore,
     wakeLock: { acquire() {}, release() {} },
   };
-  return { standIns, ...consumeUrlOptions() };
+  return { standIns, ...urlOptions };
 }
 
 // Skia's own loader cannot be imported here, because it breaks the phone bundle of this entry.

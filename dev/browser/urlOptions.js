@@ -1,5 +1,6 @@
 /**
  * Reads `?scenario=demo&language=ko&plan=paid&planError=network&planLatency=1000`.
+ * Without a scenario, `databaseError=database_damaged` (or `database_too_new`, `storage_full`) fails the first open.
  * It then removes the query string, so that a reload keeps the data instead of loading the scenario again.
  */
 export function consumeUrlOptions() {
@@ -11,5 +12,5 @@ export function consumeUrlOptions() {
   if (query.has('plan')) optionOverrides.isPaid = query.get('plan') === 'paid';
   if (query.has('planError')) optionOverrides.forcedError = query.get('planError') || null;
   if (query.has('planLatency')) optionOverrides.latencyMs = Number(query.get('planLatency'));
-  return { optionOverrides, initialScenario: query.get('scenario') };
+  return { optionOverrides, initialScenario: query.get('scenario'), databaseErrorCode: query.get('databaseError') };
 }

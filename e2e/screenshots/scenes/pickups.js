@@ -1,0 +1,156 @@
+const QRCode = require('qrcode');
+
+const NEW_CODE = 'https://forms.example.com/pickup/M3X8-0102';
+const TRANSFER_CODE = 'https://pay.example.com/send/moonlight-cats';
+
+async function openPickups(app) {
+  await app.openBooth();
+  await app.openTab(app.t('tabs.Pickups'));
+}
+
+/** Replaces the camera's picture with a table on which a buyer's phone shows `codes`. */
+async function showCodesToCamera(page, codes) {
+  const imageUris = await Promise.all(codes.map((code) => QRCode.toDataURL(code, { width: 240, margin: 2 })));
+  await page.context().grantPermissions(['camera']);
+  await page.evaluate(async (uris) => {
+    const images = await Promise.all(uris.map(async (uri) => createImageBitmap(await (await fetch(uri)).blob())));
+    const canvas = Object.assign(document.createElement('canvas'), { width: 720, height: 960 });
+    const context = canvas.getContext('2d');
+
+    function drawBox(color, width, height, radius) {
+      context.fillStyle = color;
+      context.beginPath();
+      context.roundRect((canvas.width - width) / 2, (canvas.height - height) / 2, width, height, radius);
+      context.fill();
+    }
+
+    setInterval(() => {
+      drawBox('#7C6A5B', canvas.width, canvas.height, 0);
+      drawBox('#1F2937', 300, 620, 44);
+      drawBox('#FFFFFF', 280, 600, 36);
+      images.forEach((image, index) => context.drawImage(image, 240, 480 - images.length * 120 + index * 240));
+    }, 100);
+    navigator.mediaDevices.getUserMedia = async () => canvas.captureStream();
+  }, imageUris);
+}
+
+async function openCamera(app, codes) {
+  await showCodesToCamera(app.page, codes);
+  await app.pressButton(app.t('pickups.photographQr'));
+  await app.page.waitForFunction(() => document.querySelector('video')?.currentTime > 0);
+}
+
+async function takePhoto(app, expectedTextKey) {
+  await app.pressButton(app.t('pickups.camera.shutter'));
+  await app.getText(app.t(expectedTextKey)).waitFor();
+}
+
+function openDetails(app, rowIndex) {
+  const name = app.t('pickups.list.openDetails', { code: '' });
+  return app.page.getByRole('button', { name }).nth(rowIndex).click();
+}
+
+module.exports = [
+  {
+    name: 'pickups-list',
+    query: { scenario: 'demo' },
+    async run(app) {
+      const { t, capture } = app;
+      await openPickups(app);
+      await capture('all');
+      await openDetails(app, 1);
+      await capture('details-pending');
+      await app.pressButton(t('pickups.details.handOver'));
+      await capture('undo');
+      await app.getText(t('pickups.toasts.handed')).click();
+      await openDetails(app, 3);
+      await capture('details-handed');
+      await app.pressButton(t('common.delete'));
+      await capture('delete');
+      await app.pressButton(t('common.cancel'));
+      await app.pressButton(t('common.done'));
+      await app.pressButton(t('pickups.list.search'));
+      await app.fillField(t('pickups.list.search'), 'order');
+      await capture('search');
+      await app.fillField(t('pickups.list.search'), '9999');
+      await capture('search-empty');
+    },
+  },
+  {
+    name: 'pickups-camera',
+    query: { scenario: 'blank' },
+    async run(app) {
+      const { t, capture } = app;
+      await openPickups(app);
+      await capture('empty-list');
+      await openCamera(app, [NEW_CODE]);
+      await capture('ready');
+      await takePhoto(app, 'pickups.details.handOver');
+      await app.pressButton(t('pickups.details.handOver'));
+      await app.getText(t('pickups.toasts.handed')).click();
+
+      await openCamera(app, [NEW_CODE, TRANSFER_CODE]);
+      await takePhoto(app, 'pickups.camera.chooseCode');
+      await capture('several-codes');
+      await app.pressButton(/M3X8-0102/);
+      await capture('duplicate');
+      await app.pressButton(t('pickups.duplicate.scanAnother'));
+      await app.pressButton(t('common.close'));
+
+      await openCamera(app, []);
+      await app.pressButton(t('pickups.camera.torch'));
+      await takePhoto(app, 'pickups.camera.hints.noCode');
+      await capture('no-code');
+      await app.pressButton(t('pickups.typeCode.title'));
+      await capture('type-code');
+    },
+  },
+  {
+    name: 'pickups-permission',
+    query: { scenario: 'blank' },
+    async run(app) {
+      const { t, page, capture } = app;
+
+      // The request stays pending without `errorName`, as it does while the system asks.
+      async function captureNotice(reason, { state, errorName }) {
+        await page.evaluate(
+          (options) => {
+            navigator.permissions.query = async () => ({ state: options.state });
+            navigator.mediaDevices.getUserMedia = () =>
+              options.errorName ? Promise.reject(new DOMException('', options.errorName)) : new Promise(() => {});
+          },
+          { state, errorName },
+        );
+        await app.pressButton(t('pickups.photographQr'));
+        await app.getText(t(`pickups.camera.${reason}.title`)).waitFor();
+        await capture(reason);
+        await app.pressButton(t('common.close'));
+      }
+
+      await openPickups(app);
+      await captureNotice('undetermined', { state: 'prompt' });
+      await captureNotice('denied', { state: 'prompt', errorName: 'NotAllowedError' });
+      await captureNotice('blocked', { state: 'denied' });
+      await captureNotice('unavailable', { state: 'granted', errorName: 'NotFoundError' });
+    },
+  },
+  {
+    name: 'pickups-extreme',
+    query: { scenario: 'extreme' },
+    async run(app) {
+      await openPickups(app);
+      await app.capture('list');
+      await openDetails(app, 0);
+      await app.capture('details');
+    },
+  },
+  {
+    name: 'pickups-read-only',
+    query: { scenario: 'twoBooths', plan: 'free' },
+    async run(app) {
+      await app.pressButton(/^(Paper Garden|종이 정원)/);
+      await app.openTab(app.t('tabs.Pickups'));
+      await app.capture('list');
+    },
+  },
+];
