@@ -1,4 +1,5 @@
 import { AppError } from '../utils/AppError';
+import { createTaskQueue } from '../utils/createTaskQueue';
 import { assertBoothWritable } from './boothAccess';
 import { createConnection } from './connection';
 import { migrateDatabase } from './migrations';
@@ -26,13 +27,7 @@ async function assertIntegrity(connection) {
 /** Serializes all access to the one connection. An operation is a function `(connection, params) => Promise`. */
 function createDatabase(connection, handle) {
   const listeners = new Set();
-  let queueTail = Promise.resolve();
-
-  function enqueueTask(task) {
-    const result = queueTail.then(task);
-    queueTail = Promise.allSettled([result]);
-    return result;
-  }
+  const enqueueTask = createTaskQueue();
 
   function read(operation, params = {}) {
     return enqueueTask(() => operation(connection, params));
