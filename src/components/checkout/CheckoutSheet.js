@@ -1,0 +1,109 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { PAYMENT_METHODS } from '../../constants/paymentMethods';
+import { useOpenOverlay } from '../../context/OverlayContext';
+import { summarizeCart } from '../../domain/cart';
+import { isCashPaymentValid } from '../../domain/cashPayment';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useCheckoutLayout } from '../../hooks/useCheckoutLayout';
+import ActionButton from '../ActionButton';
+import BottomSheet from '../BottomSheet';
+import SegmentedControl from '../SegmentedControl';
+import CashPanel from './CashPanel';
+import CheckoutHeader from './CheckoutHeader';
+import DiscountSheet from './DiscountSheet';
+import MessagePanel from './MessagePanel';
+import TransferPanel from './TransferPanel';
+
+/** `onConfirm({ saleId, lines, method, received })` and `onHold()` resolve with whether they saved. */
+export default function CheckoutSheet({
+  booth,
+  catalog,
+  cartStore,
+  onConfirm,
+  onHold,
+  onEditTransferDetails,
+  onClose,
+}) {
+  const { t } = useTranslation();
+  const openOverlay = useOpenOverlay();
+  const layout = useCheckoutLayout();
+  // A snapshot rather than a subscription, so that the sheet still shows the sale while it slides out.
+  const [cart, setCart] = useState(cartStore.getState);
+  const [method, setMethod] = useState('cash');
+  const [cashEntry, setCashEntry] = useState(null);
+
+  const summary = useMemo(() => summarizeCart(cart, catalog), [cart, catalog]);
+  const received = cashEntry?.amount ?? summary.total;
+
+  const [confirmSale, isSaving] = useAsyncAction(async () => {
+    if (await onConfirm({ saleId: cart.id, lines: summary.lines, method, received })) onClose();
+  });
+
+  async function editDiscount() {
+    const manualDiscount = await openOverlay(DiscountSheet, {
+      initialDiscount: summary.manualDiscount,
+      maxDiscount: summary.total + summary.manualDiscount,
+    });
+    if (manualDiscount === undefined) return;
+    setCart({ ...cart, manualDiscount });
+    cartStore.updateState((currentCart) => ({ ...currentCart, manualDiscount }));
+  }
+
+  async function holdCart() {
+    if (await onHold()) onClose();
+  }
+
+  function editTransferDetails() {
+    onClose();
+    onEditTransferDetails();
+  }
+
+  return (
+    <BottomSheet
+      label={t('checkout.title')}
+      canDismiss={() => !isSaving}
+      header={<CheckoutHeader summary={summary} layout={layout} disabled={isSaving} onEditDiscount={editDiscount} />}
+      contentStyle={{ gap: layout.sectionGap }}
+      footer={
+        <ActionButton
+          label={t('checkout.confirm')}
+          disabled={method === 'cash' && !isCashPaymentValid(summary.total, received)}
+          isBusy={isSaving}
+          onPress={confirmSale}
+        />
+      }
+    >
+      <SegmentedControl
+        label={t('checkout.method')}
+        options={PAYMENT_METHODS.map((value) => ({ value, label: t(`methods.${value}`) }))}
+        value={method}
+        onChange={setMethod}
+      />
+      <View style={{ minHeight: layout.panelHeight, gap: layout.sectionGap }}>
+        {method === 'cash' && (
+          <CashPanel
+            total={summary.total}
+            received={received}
+            entry={cashEntry}
+            layout={layout}
+            onChangeEntry={setCashEntry}
+          />
+        )}
+        {method === 'transfer' && (
+          <TransferPanel booth={booth} layout={layout} onHold={holdCart} onEditDetails={editTransferDetails} />
+        )}
+        {method === 'card_external' && (
+          <MessagePanel
+            icon="card-outline"
+            tone="violet"
+            title={t('checkout.card.title')}
+            message={t('checkout.card.message')}
+          />
+        )}
+      </View>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,93 @@
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { maxFontScales, palette, radii, space, typography } from '../../constants/theme';
+import { usePhotoSource } from '../../hooks/usePhotoSource';
+import AppText from '../AppText';
+import { calculateFittingFontSize } from '../MoneyText';
+import PillChip from '../PillChip';
+import { sharedStyles } from '../sharedStyles';
+import MessagePanel from './MessagePanel';
+
+const MIN_QR_HEIGHT = 150;
+
+/** The booth's account and QR image, large enough for the buyer to read across the table. */
+export default function TransferPanel({ booth, layout, onHold, onEditDetails }) {
+  const { t } = useTranslation();
+  const qrPhoto = usePhotoSource(booth.transferQrPhotoName);
+  const hasAccount = Boolean(booth.bankName || booth.accountNumber || booth.accountHolder);
+
+  return (
+    <>
+      {hasAccount || qrPhoto.source ? (
+        <View style={styles.details}>
+          {qrPhoto.source && (
+            <Image {...qrPhoto} alt={t('checkout.transfer.qrImage')} resizeMode="contain" style={styles.qrImage} />
+          )}
+          {hasAccount && (
+            <AccountDetails
+              booth={booth}
+              variant={qrPhoto.source ? 'figure' : 'display'}
+              maxWidth={layout.contentWidth - 2 * space.md}
+            />
+          )}
+        </View>
+      ) : (
+        <MessagePanel
+          icon="swap-horizontal"
+          tone="info"
+          title={t('checkout.transfer.emptyTitle')}
+          message={t('checkout.transfer.emptyMessage')}
+        >
+          <PillChip icon="add" label={t('checkout.transfer.addDetails')} onPress={onEditDetails} />
+        </MessagePanel>
+      )}
+      <View style={styles.holdRow}>
+        <AppText variant="small" color={palette.secondary} style={sharedStyles.fill}>
+          {t('checkout.transfer.holdHint')}
+        </AppText>
+        <PillChip icon="pause" label={t('heldCarts.hold')} onPress={onHold} />
+      </View>
+    </>
+  );
+}
+
+// The account number shrinks to fit one line, and wraps once it would be smaller than a title.
+function AccountDetails({ booth: { bankName, accountNumber, accountHolder }, variant, maxWidth }) {
+  const accountName = [bankName, accountHolder].filter(Boolean).join(' · ');
+  const fittingFontSize = Math.max(calculateFittingFontSize(accountNumber, maxWidth), typography.title.fontSize);
+
+  return (
+    <View>
+      {accountName !== '' && (
+        <AppText variant="title" weight="semibold" color={palette.info} isCentered>
+          {accountName}
+        </AppText>
+      )}
+      {accountNumber !== '' && (
+        <AppText
+          variant={variant}
+          isCentered
+          selectable
+          maxFontSizeMultiplier={maxFontScales.fixed}
+          style={{ fontSize: Math.min(typography[variant].fontSize, fittingFontSize) }}
+        >
+          {accountNumber}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radii.card,
+    backgroundColor: palette.page,
+  },
+  qrImage: { flexGrow: 1, width: '100%', height: MIN_QR_HEIGHT },
+  holdRow: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingLeft: space.xs },
+});

@@ -1,0 +1,61 @@
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDatabase } from '../context/DatabaseContext';
+import { useServices } from '../context/ServicesContext';
+import { useToastActions } from '../context/ToastContext';
+import { saveCurrentCart } from '../db/carts';
+import { createCart, getLineQty, listUnavailableProductIds, removeLines, summarizeCart } from '../domain/cart';
+import { describeError } from '../utils/AppError';
+import { createPersistedStore } from '../utils/createPersistedStore';
+
+/**
+ * Returns the store of the booth's current cart, which starts as `storedCart` and drops lines that leave `catalog`.
+ * A cart change never re-renders the caller: components subscribe with `useLineQty` or `useCartSummary`.
+ */
+export function useCartStore({ boothId, storedCart, catalog }) {
+  const { t } = useTranslation();
+  const { createId } = useServices();
+  const { showToast } = useToastActions();
+  const database = useDatabase();
+
+  const [cartStore] = useState(() =>
+    createPersistedStore({
+      initialState: storedCart ?? createCart(createId()),
+      saveState: (cart) => database.write(saveCurrentCart, { boothId, cart }, { isSilent: true }),
+      onSaveError: (error) => {
+        // A checkout that outlives the plan can still change its cart, which then stays in memory.
+        if (error.code === 'booth_read_only') return;
+        showToast({ tone: 'error', title: t('cart.notStored'), message: describeError(t, error) });
+      },
+    }),
+  );
+
+  useEffect(() => {
+    function removeUnavailableLines() {
+      const productIds = listUnavailableProductIds(cartStore.getState(), catalog);
+      if (productIds.length === 0) return;
+      cartStore.updateState((cart) => removeLines(cart, productIds));
+      showToast({
+        tone: 'warning',
+        title: t('cart.removedTitle', { count: productIds.length }),
+        message: t('cart.removedMessage'),
+      });
+    }
+
+    removeUnavailableLines();
+    return cartStore.subscribe(removeUnavailableLines);
+  }, [cartStore, catalog, showToast, t]);
+
+  return cartStore;
+}
+
+/** Re-renders only when the product's own qty changes. */
+export function useLineQty(cartStore, productId) {
+  return useSyncExternalStore(cartStore.subscribe, () => getLineQty(cartStore.getState(), productId));
+}
+
+export function useCartSummary(cartStore, catalog) {
+  const cart = useSyncExternalStore(cartStore.subscribe, cartStore.getState);
+  return useMemo(() => summarizeCart(cart, catalog), [cart, catalog]);
+}

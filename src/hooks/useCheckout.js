@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import CheckoutSheet from '../components/checkout/CheckoutSheet';
+import { useOpenOverlay } from '../context/OverlayContext';
+import { useServices } from '../context/ServicesContext';
+import { useToastActions } from '../context/ToastContext';
+import { voidSale } from '../db/saleCorrections';
+import { insertSale } from '../db/sales';
+import { createCart, isCartEmpty, mergeCarts } from '../domain/cart';
+import { formatWon } from '../utils/money';
+import { useDatabaseWrite } from './useDatabaseWrite';
+
+// Checkout opens only in a writable booth. It may then finish, and be undone, even if the plan lapses meanwhile.
+const OPEN_CHECKOUT_WRITE_OPTIONS = { isReadOnlyExempt: true };
+
+/** Returns `openCheckout()`, which takes payment for the current cart, saves the sale and offers Undo. */
+export function useCheckout({ booth, catalog, cartStore, cartActions }) {
+  const { t } = useTranslation();
+  const { createId, haptics } = useServices();
+  const { showToast } = useToastActions();
+  const navigation = useNavigation();
+  const openOverlay = useOpenOverlay();
+  const writeDatabase = useDatabaseWrite();
+  const boothId = booth.id;
+
+  /** Resolves with whether the sale was saved. */
+  function saveSale({ saleId, lines, method, received }) {
+    return cartStore.commitState(async (cart) => {
+      if (cart.id !== saleId) return cart;
+      const params = { boothId, saleId, lines, method, received };
+      const { isSaved, result: sale } = await writeDatabase(insertSale, params, OPEN_CHECKOUT_WRITE_OPTIONS);
+      if (!isSaved) return cart;
+
+      haptics.playSuccess();
+      showToast({
+        title: t('checkout.saved'),
+        message: describePayment(t, sale),
+        actionLabel: t('common.undo'),
+        onAction: () => undoSale(cart),
+      });
+      return createCart(createId());
+    });
+  }
+
+  async function undoSale(soldCart) {
+    const { isSaved } = await writeDatabase(voidSale, { boothId, saleId: soldCart.id }, OPEN_CHECKOUT_WRITE_OPTIONS);
+    if (!isSaved) return;
+
+    const refillsCart = isCartEmpty(cartStore.getState());
+    if (refillsCart) cartStore.updateState((cart) => mergeCarts(cart, soldCart));
+    showToast({ title: t('checkout.undone'), message: refillsCart ? t('checkout.cartRefilled') : undefined });
+  }
+
+  return function openCheckout() {
+    if (isCartEmpty(cartStore.getState())) return;
+    openOverlay(CheckoutSheet, {
+      booth,
+      catalog,
+      cartStore,
+      onConfirm: saveSale,
+      onHold: cartActions.holdCart,
+      onEditTransferDetails: () => navigation.navigate('TransferDetails', { boothId }),
+    });
+  };
+}
+
+function describePayment(t, { method, total, change }) {
+  if (method === 'cash') return t('checkout.changeDue', { amount: change });
+  return `${t(`methods.${method}`)} · ${formatWon(total)}`;
+}

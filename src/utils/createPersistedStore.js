@@ -1,0 +1,64 @@
+import { createTaskQueue } from './createTaskQueue';
+
+/**
+ * Creates a store for `useSyncExternalStore` whose state changes at once and is saved in the background.
+ * `saveState(state)` receives only the latest state, one call at a time. A rejection goes to `onSaveError`.
+ */
+export function createPersistedStore({ initialState, saveState, onSaveError }) {
+  const listeners = new Set();
+  const enqueueTask = createTaskQueue();
+  let state = initialState;
+  let savedState = initialState;
+  let pendingCommitCount = 0;
+
+  function subscribe(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  }
+
+  /** Applies `getNextState(state)` now or, during a commit, to the state that the commit leaves. */
+  function updateState(getNextState) {
+    if (pendingCommitCount > 0) enqueueTask(() => applyUpdate(getNextState));
+    else applyUpdate(getNextState);
+  }
+
+  /**
+   * For a change that must be stored before it shows. `writeNextState(state)` does its own write and resolves with the
+   * state that it stored, or with `state` to change nothing. No save or update runs in the meantime.
+   * Resolves with whether the state changed.
+   */
+  function commitState(writeNextState) {
+    pendingCommitCount += 1;
+    return enqueueTask(async () => {
+      try {
+        const nextState = await writeNextState(state);
+        if (nextState === state) return false;
+        savedState = nextState;
+        publishState(nextState);
+        return true;
+      } finally {
+        pendingCommitCount -= 1;
+      }
+    });
+  }
+
+  function applyUpdate(getNextState) {
+    publishState(getNextState(state));
+    // The timer keeps the save out of the task that renders the update.
+    setTimeout(() => enqueueTask(saveLatestState).catch(onSaveError), 0);
+  }
+
+  function publishState(nextState) {
+    state = nextState;
+    listeners.forEach((listener) => listener());
+  }
+
+  async function saveLatestState() {
+    const latestState = state;
+    if (latestState === savedState) return;
+    await saveState(latestState);
+    savedState = latestState;
+  }
+
+  return { getState: () => state, subscribe, updateState, commitState };
+}
