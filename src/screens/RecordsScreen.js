@@ -1,3 +1,4 @@
+import ExportButton from '../components/export/ExportButton';
 import HubTabLayout from '../components/HubTabLayout';
 import QueryContent from '../components/QueryContent';
 import DayFilterChips from '../components/records/DayFilterChips';
@@ -25,7 +26,7 @@ export default function RecordsScreen() {
   }
 
   return (
-    <HubTabLayout>
+    <HubTabLayout action={<ExportButton />}>
       <QueryContent query={saleDaysQuery}>{renderRecords}</QueryContent>
     </HubTabLayout>
   );
