@@ -5,6 +5,7 @@ import ActiveBoothList from '../components/booths/ActiveBoothList';
 import BoothListHeader from '../components/booths/BoothListHeader';
 import EmptyBoothList from '../components/booths/EmptyBoothList';
 import LoadingState from '../components/LoadingState';
+import OfflinePlanBanner from '../components/plan/OfflinePlanBanner';
 import QueryContent from '../components/QueryContent';
 import { sharedStyles } from '../components/sharedStyles';
 import { getBoothOverview } from '../db/boothSummaries';
@@ -33,6 +34,7 @@ export default function BoothListScreen({ navigation }) {
   return (
     <View style={[sharedStyles.fill, { paddingTop: insets.top }]}>
       <BoothListHeader />
+      <OfflinePlanBanner hasPagePadding />
       <QueryContent query={overviewQuery}>{renderOverview}</QueryContent>
     </View>
   );

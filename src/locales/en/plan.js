@@ -5,13 +5,13 @@ export default {
     currentFree: 'Current plan: Free',
     currentPro: 'Current plan: Pro',
     paidThrough: 'Paid through {{date}}',
-    lapsed: 'Your subscription has ended. Nothing was deleted, and extra booths are read-only.',
+    lapsed: 'Your subscription has ended. Nothing was deleted, and any extra booths are read-only.',
     reasons: {
       booth_limit: 'The free plan has one active booth.',
       export_limit: 'The free plan exports the latest {{saleCount}} sales.',
     },
     offline: {
-      cache_expiring: 'Go online by {{deadline}} to keep Pro.',
+      cache_expiring: 'To keep Pro, open Wanpan online by {{deadline}}.',
       cache_expired: 'Pro is paused until you go online. Your data is safe.',
     },
     checking: 'Checking…',
@@ -29,7 +29,7 @@ export default {
       included: 'Included',
       rowLabel: '{{feature}}. Free: {{free}}. Pro: {{pro}}.',
     },
-    renewalTerms: 'Renews automatically until you cancel it in the store. Your data stays if it ends.',
+    renewalTerms: 'Renews automatically until you cancel it in the store.\nYour data stays if it ends.',
     links: { terms: 'Terms', privacy: 'Privacy' },
     buy: 'Buy',
     buyPerPeriod: {

@@ -11,7 +11,7 @@ export default {
       export_limit: '무료 플랜은 최근 판매 {{saleCount}}건만 내보내요.',
     },
     offline: {
-      cache_expiring: 'Pro를 계속 쓰려면 {{deadline}}까지 인터넷에 연결해 주세요.',
+      cache_expiring: 'Pro를 계속 쓰려면 {{deadline}}까지 인터넷이 되는 곳에서 앱을 열어 주세요.',
       cache_expired: '인터넷에 연결할 때까지 Pro가 멈춰요. 데이터는 그대로 있어요.',
     },
     checking: '확인 중…',
@@ -29,7 +29,7 @@ export default {
       included: '포함',
       rowLabel: '{{feature}}. 무료: {{free}}. Pro: {{pro}}.',
     },
-    renewalTerms: '스토어에서 해지할 때까지 자동으로 결제돼요. 구독이 끝나도 데이터는 그대로 남아요.',
+    renewalTerms: '스토어에서 해지할 때까지 자동으로 결제돼요.\n구독이 끝나도 데이터는 그대로 남아요.',
     links: { terms: '이용약관', privacy: '개인정보 처리방침' },
     buy: '구독하기',
     buyPerPeriod: {
