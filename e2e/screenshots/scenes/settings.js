@@ -1,0 +1,46 @@
+const { readFileSync } = require('node:fs');
+
+async function chooseFile(app, buttonName, file) {
+  const pendingChooser = app.page.waitForEvent('filechooser');
+  await app.pressButton(buttonName);
+  await (await pendingChooser).setFiles(file);
+}
+
+module.exports = [
+  {
+    name: 'settings',
+    query: { scenario: 'demo' },
+    async run(app) {
+      const { t, page, language } = app;
+      await app.pressButton(t('settings.title'));
+      await app.capture('no-backup');
+
+      const pendingDownload = page.waitForEvent('download');
+      await app.pressButton(t('backup.action'));
+      const download = await pendingDownload;
+      const backupFile = {
+        name: download.suggestedFilename(),
+        mimeType: 'application/zip',
+        buffer: readFileSync(await download.path()),
+      };
+      await app.capture('backed-up');
+
+      await app.pressButton(t('settings.restore'));
+      await app.capture('restore-start');
+      await chooseFile(app, t('restore.chooseFile'), { ...backupFile, buffer: backupFile.buffer.subarray(0, 500) });
+      await app.capture('restore-damaged');
+      await chooseFile(app, t('restore.chooseFile'), backupFile);
+      await app.pressButton(t('restore.asCopy'));
+      await app.capture('restore-existing');
+
+      await app.launch({ scenario: 'empty', language });
+      await app.pressButton(t('settings.title'));
+      await app.pressButton(t('settings.restore'));
+      await chooseFile(app, t('restore.chooseFile'), backupFile);
+      await app.capture('restore-new');
+      await app.pressButton(t('restore.confirm', { count: 2 }));
+      await app.getText(t('restore.done', { count: 2 })).waitFor();
+      await app.capture('restore-done');
+    },
+  },
+];
