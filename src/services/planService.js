@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { storeBilling } from '../../modules/store-billing';
 import { AppError } from '../utils/AppError';
-import { withTimeout } from '../utils/withTimeout';
+import { rejectAfterTimeout } from '../utils/rejectAfterTimeout';
 
 const PRODUCT_ID = 'wanpan_pro_monthly';
 const QUERY_TIMEOUT_MS = 20_000;
@@ -71,7 +71,8 @@ function createFreeOnlyService() {
 }
 
 function limitQueryTime(query) {
-  return withTimeout(query, QUERY_TIMEOUT_MS, 'network');
+  const timeoutError = new AppError('network', `The store did not answer within ${QUERY_TIMEOUT_MS} ms`);
+  return rejectAfterTimeout(query, QUERY_TIMEOUT_MS, timeoutError);
 }
 
 async function queryProduct(billing) {
