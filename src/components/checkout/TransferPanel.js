@@ -4,6 +4,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { maxFontScales, palette, radii, space, typography } from '../../constants/theme';
 import { usePhotoSource } from '../../hooks/usePhotoSource';
 import AppText from '../AppText';
+import IconCircle from '../IconCircle';
 import { calculateFittingFontSize } from '../MoneyText';
 import PillChip from '../PillChip';
 import { sharedStyles } from '../sharedStyles';
@@ -21,13 +22,21 @@ export default function TransferPanel({ booth, layout, onHold, onEditDetails }) 
     <>
       {hasAccount || qrPhoto.source ? (
         <View style={styles.details}>
-          {qrPhoto.source && (
-            <Image {...qrPhoto} alt={t('checkout.transfer.qrImage')} resizeMode="contain" style={styles.qrImage} />
+          {qrPhoto.source ? (
+            <Image
+              {...qrPhoto}
+              accessible
+              aria-label={t('checkout.transfer.qrImage')}
+              resizeMode="contain"
+              style={styles.qrImage}
+            />
+          ) : (
+            <IconCircle icon="swap-horizontal" tone="info" size={64} />
           )}
           {hasAccount && (
             <AccountDetails
               booth={booth}
-              variant={qrPhoto.source ? 'figure' : 'display'}
+              isCompact={qrPhoto.source !== null}
               maxWidth={layout.contentWidth - 2 * space.md}
             />
           )}
@@ -53,14 +62,15 @@ export default function TransferPanel({ booth, layout, onHold, onEditDetails }) 
 }
 
 // The account number shrinks to fit one line, and wraps once it would be smaller than a title.
-function AccountDetails({ booth: { bankName, accountNumber, accountHolder }, variant, maxWidth }) {
+function AccountDetails({ booth: { bankName, accountNumber, accountHolder }, isCompact, maxWidth }) {
+  const variant = isCompact ? 'figure' : 'display';
   const accountName = [bankName, accountHolder].filter(Boolean).join(' · ');
   const fittingFontSize = Math.max(calculateFittingFontSize(accountNumber, maxWidth), typography.title.fontSize);
 
   return (
-    <View>
+    <View style={styles.account}>
       {accountName !== '' && (
-        <AppText variant="title" weight="semibold" color={palette.info} isCentered>
+        <AppText variant={isCompact ? 'heading' : 'title'} weight="semibold" color={palette.secondary} isCentered>
           {accountName}
         </AppText>
       )}
@@ -82,6 +92,7 @@ function AccountDetails({ booth: { bankName, accountNumber, accountHolder }, var
 const styles = StyleSheet.create({
   details: {
     flexGrow: 1,
+    alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
     padding: space.md,
@@ -89,5 +100,6 @@ const styles = StyleSheet.create({
     backgroundColor: palette.page,
   },
   qrImage: { flexGrow: 1, width: '100%', height: MIN_QR_HEIGHT },
+  account: { alignSelf: 'stretch' },
   holdRow: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingLeft: space.xs },
 });

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { durations } from '../../constants/theme';
 import { useCartSummary } from '../../hooks/useCartStore';
 import { useSheetContentWidth } from '../../hooks/useSheetContentWidth';
 import BottomSheet from '../BottomSheet';
@@ -19,9 +20,10 @@ export default function CartSheet({ catalog, cartStore, cartActions, onCheckout,
     if (isEmpty) onClose();
   }, [isEmpty, onClose]);
 
+  // Confirm takes the position of this sheet's Checkout button, so it must not be there for the second of two taps.
   function openCheckout() {
     onClose();
-    onCheckout();
+    setTimeout(onCheckout, durations.exitMs);
   }
 
   return (

@@ -33,6 +33,8 @@ function SellingGrid({ products, filterKey, hasToolbar, layout, cartStore, cartA
       getItemLayout={(_products, index) => ({ index, length: rowHeight, offset: paddingTop + rowHeight * index })}
       initialNumToRender={Math.ceil(viewport.height / rowHeight)}
       windowSize={RENDER_WINDOW_SIZE}
+      // Disabled tiles take no focus, so the list must take it for a keyboard to scroll.
+      tabIndex={isReadOnly ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       columnWrapperStyle={styles.row}
