@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, ScrollView } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import App from '../../App';
@@ -9,6 +9,8 @@ import { openTestDatabase, seedBooth, seedPaidPlan } from './testDatabase';
 import { createTestServices } from './testServices';
 
 setUpTests();
+// Reanimated observes a scroll offset through a native view tag, which the preset's ScrollView mock lacks.
+ScrollView.prototype.getScrollableNode = () => 1;
 
 export const PHONE_VIEWPORT = { width: 390, height: 844, scale: 3, fontScale: 1 };
 export const TABLET_VIEWPORT = { width: 820, height: 1180, scale: 2, fontScale: 1 };
