@@ -23,6 +23,16 @@ export async function listProducts(connection, { boothId }) {
   return rows.map((row) => ({ ...row, active: row.active === 1 }));
 }
 
+/** Resolves with the stored row of an undeleted product of the booth, and rejects when there is none. */
+export async function getProductRow(connection, { boothId, productId }) {
+  const row = await connection.getFirst('SELECT * FROM products WHERE id = ? AND booth_id = ? AND deleted_at IS NULL', [
+    productId,
+    boothId,
+  ]);
+  if (!row) throw new AppError('product_missing', `Booth ${boothId} has no product with id ${productId}`);
+  return row;
+}
+
 /**
  * Appends `products` of `{ name, price, initialStock, ownerMemberId, category, color?, active?, photoName? }` to the
  * grid and resolves with their ids. A product without `color` takes the next default one.
