@@ -3,6 +3,7 @@ import { browserCamera } from './browserCamera';
 import { createBrowserDatabaseFile } from './browserDatabaseFile';
 import { browserDatePicker } from './browserDatePicker';
 import { browserFiles } from './browserFiles';
+import { browserPhotoPicker } from './browserPhotoPicker';
 import { consumeUrlOptions } from './urlOptions';
 
 // Makes the page behave like a phone: Korean wraps between words as on iOS, and scroll bars take no width.
@@ -21,6 +22,7 @@ export async function prepareBrowser() {
     datePicker: browserDatePicker,
     files: browserFiles,
     haptics: { playTap() {}, playSuccess() {} },
+    photoPicker: browserPhotoPicker,
     photoStore,
     wakeLock: { acquire() {}, release() {} },
   };

@@ -20,6 +20,11 @@ export function createTestServices(overrides = {}) {
       openExternalUrl: jest.fn().mockResolvedValue(),
       openSystemSettings: jest.fn().mockResolvedValue(),
     },
+    photoPicker: {
+      isCameraSupported: true,
+      requestCameraPermission: jest.fn().mockResolvedValue(true),
+      pickPhoto: jest.fn().mockResolvedValue(null),
+    },
     photoStore: createTestPhotoStore(),
     plan: createFakePlanService(),
     settings: createTestSettings(),
