@@ -1,0 +1,96 @@
+const { getTile, startMouseDrag } = require('../../support/setupGrid');
+
+async function openSetup(app) {
+  await app.openBooth();
+  await app.openTab(app.t('tabs.Setup'));
+}
+
+function pressExactButton(app, key) {
+  return app.page.getByRole('button', { name: app.t(key), exact: true }).click();
+}
+
+function dismissSheet(app) {
+  return app.getButton(app.t('common.close')).click({ position: { x: 4, y: 4 } });
+}
+
+async function captureEmptyBooth(app) {
+  await openSetup(app);
+  await app.capture('grid');
+  await app.pressButton(app.t('setup.addItem'));
+  await app.capture('editor');
+  await app.fillField(app.t('productEditor.initialStock'), '3.5');
+  await pressExactButton(app, 'common.save');
+  await app.capture('editor-errors');
+  await app.pressButton(app.t('productEditor.addCategory'));
+  await app.capture('category');
+}
+
+async function captureArranging(app) {
+  await openSetup(app);
+  await app.capture('idle');
+  await startMouseDrag(app.page, getTile(app.page, 0), getTile(app.page, 4), { x: -28, y: -24 });
+  await app.capture('dragging');
+  await app.page.mouse.up();
+  await app.pressButton(app.t('setup.dragHint'));
+  await getTile(app.page, 1).click();
+  await app.capture('moving');
+}
+
+async function captureEditor(app) {
+  await openSetup(app);
+  await getTile(app.page, 1).click();
+  await app.capture('form');
+  await app.pressButton(app.t('productEditor.changePhoto'));
+  await app.capture('photo-menu');
+  await dismissSheet(app);
+  await app.pressButton(app.t('productEditor.category', { category: '' }).trim());
+  await app.capture('category');
+  await dismissSheet(app);
+  await app.pressButton(app.t('common.shared'));
+  await app.pressButton(app.t('productEditor.duplicate'));
+  await app.capture('save-first');
+  await app.pressButton(app.t('productEditor.saveAndDuplicate'));
+  await app.capture('owner-change');
+  await app.pressButton(app.t('ownerChange.keep'));
+  await app.capture('copy');
+}
+
+async function capturePages(app) {
+  await openSetup(app);
+  await app.pressButton(app.t('setup.nextPage'));
+  await app.capture('second');
+  await app.pressButton(/^37–72/);
+  await app.capture('menu');
+  await dismissSheet(app);
+  await app.pressButton(app.t('setup.search'));
+  await app.fillField(app.t('setup.searchField'), 'zine');
+  await app.capture('search');
+}
+
+async function captureExtremeValues(app) {
+  await openSetup(app);
+  await app.capture('grid');
+  await getTile(app.page, 3).click();
+  await app.capture('editor');
+  await app.page.getByRole('switch').scrollIntoViewIfNeeded();
+  await app.capture('editor-end');
+  await app.pressButton(app.t('productEditor.delete'));
+  await app.capture('delete');
+}
+
+async function captureReadOnlyBooth(app) {
+  await app.pressButton(/^(Paper Garden|종이 정원)/);
+  await app.openTab(app.t('tabs.Setup'));
+  await app.capture('grid');
+  await getTile(app.page, 0).click();
+  await app.capture('editor');
+}
+
+module.exports = [
+  { name: 'setup-empty', query: { scenario: 'blank' }, run: captureEmptyBooth },
+  { name: 'setup-grid', query: { scenario: 'demo' }, run: captureArranging },
+  { name: 'setup-editor', query: { scenario: 'demo' }, run: captureEditor },
+  { name: 'setup-pages', query: { scenario: 'usual' }, run: capturePages },
+  { name: 'setup-extreme', query: { scenario: 'extreme' }, run: captureExtremeValues },
+  { name: 'setup-read-only', query: { scenario: 'twoBooths' }, run: captureReadOnlyBooth },
+];

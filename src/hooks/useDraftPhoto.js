@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import ConfirmSheet from '../components/ConfirmSheet';
+import PhotoMenuSheet from '../components/setup/PhotoMenuSheet';
+import { useOpenOverlay } from '../context/OverlayContext';
+import { useServices } from '../context/ServicesContext';
+import { useToastActions } from '../context/ToastContext';
+import { useAsyncAction } from './useAsyncAction';
+import { usePhotoCleanup } from './usePhotoCleanup';
+
+/**
+ * Manages the form field `name`, whose value is a photo name or null. `pickerOptions` go to `photoPicker.pickPhoto`.
+ * A picked photo is stored at once so that it can be shown, and its file is deleted again unless the form saves it.
+ * Returns `{ photoName, isPicking, openPhotoMenu }`.
+ */
+export function useDraftPhoto({ control, name, menuTitle, pickerOptions }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { createId, links, photoPicker, photoStore } = useServices();
+  const openOverlay = useOpenOverlay();
+  const { showToast } = useToastActions();
+  const { value: photoName, onChange: setPhotoName } = useController({ control, name }).field;
+  const [initialPhotoName] = useState(photoName);
+
+  useCleanupOnRelease(photoName);
+  // The initial photo keeps its stored reference until the form is saved, so it is checked again on leaving.
+  useCleanupOnRelease(initialPhotoName);
+
+  async function explainCameraPermission() {
+    const opensSettings = await openOverlay(ConfirmSheet, {
+      icon: 'camera-outline',
+      title: t('photo.cameraDeniedTitle'),
+      message: t('photo.cameraDeniedMessage'),
+      confirmLabel: t('photo.openSettings'),
+    });
+    if (opensSettings) await links.openSystemSettings();
+  }
+
+  async function storePickedPhoto(source) {
+    const bytes = await photoPicker.pickPhoto(source, pickerOptions);
+    // Nothing would delete a file written after the form has closed.
+    if (!bytes || !navigation.isFocused()) return;
+    const pickedPhotoName = `${createId()}.jpg`;
+    await photoStore.writePhoto(pickedPhotoName, bytes);
+    setPhotoName(pickedPhotoName);
+  }
+
+  const [pickPhoto, isPicking] = useAsyncAction(async (source) => {
+    try {
+      const isPermitted = source === 'library' || (await photoPicker.requestCameraPermission());
+      if (isPermitted) await storePickedPhoto(source);
+      else await explainCameraPermission();
+    } catch {
+      showToast({ tone: 'error', title: t('photo.failedTitle'), message: t('photo.failedMessage') });
+    }
+  });
+
+  async function openPhotoMenu() {
+    const choice = await openOverlay(PhotoMenuSheet, { title: menuTitle, hasPhoto: photoName !== null });
+    if (choice === 'remove') setPhotoName(null);
+    else if (choice) await pickPhoto(choice);
+  }
+
+  return { photoName, isPicking, openPhotoMenu };
+}
+
+// Deletes the file of `photoName`, unless a row refers to it, when the argument changes or the component unmounts.
+function useCleanupOnRelease(photoName) {
+  const deleteUnreferencedPhotos = usePhotoCleanup();
+
+  useEffect(
+    () => () => {
+      if (photoName !== null) deleteUnreferencedPhotos([photoName]);
+    },
+    [photoName, deleteUnreferencedPhotos],
+  );
+}
