@@ -23,6 +23,11 @@ function createAppDriver(page) {
       await page.getByRole('button').first().waitFor({ timeout: 120_000 });
     },
     pressButton: (name) => getButton(name).click(),
+    /** Presses the button `name` and answers the file chooser that it opens with `file`. */
+    async chooseFile(name, file) {
+      const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), getButton(name).click()]);
+      await fileChooser.setFiles(file);
+    },
     openBooth: () => getButton(SCENARIO_BOOTH_NAME).click(),
     openTab: (name) => page.getByRole('tab', { name }).click(),
     fillField: (label, text) => page.getByRole('textbox', { name: label, exact: true }).fill(text),
