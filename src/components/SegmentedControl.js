@@ -10,13 +10,14 @@ export default function SegmentedControl({ label, options, value, onChange, styl
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
         const isSelected = option.value === value;
+        const canWrap = option.label.includes(' ');
         return (
           <PressableArea
             key={option.value}
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, options.length === 2 && styles.halfSegment]}
+            style={[styles.segment, canWrap && styles.wrappingSegment, options.length === 2 && styles.halfSegment]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <AppText
@@ -37,8 +38,9 @@ export default function SegmentedControl({ label, options, value, onChange, styl
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radii.pill, backgroundColor: palette.track },
-  segment: { flexGrow: 1, flexShrink: 1, padding: space.xs },
+  segment: { flexGrow: 1, padding: space.xs },
+  wrappingSegment: { flexShrink: 1 },
   halfSegment: { flexBasis: 0 },
-  thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.sm, borderRadius: radii.pill },
+  thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.xs, borderRadius: radii.pill },
   selectedThumb: { backgroundColor: palette.card, ...elevations.card },
 });
