@@ -10,11 +10,17 @@ export const SCENARIOS = {
   empty: { label: 'Fresh install', describeBooths: () => [] },
   blank: { label: 'Blank booth', describeBooths: () => [{ name: 'First Booth' }] },
   demo: { label: 'Demo booth', describeBooths: describeDemoBooths },
+  unsettled: { label: 'Before settling up', describeBooths: describeUnsettledBooths },
   twoBooths: { label: 'Two active booths', describeBooths: describeTwoActiveBooths },
   usual: { label: 'Usual size', describeBooths: ({ now }) => [describeSizedBooth({ ...USUAL_SIZE, now })] },
   large: { label: 'Ten times', describeBooths: ({ now }) => [describeSizedBooth({ ...LARGE_SIZE, now })] },
   extreme: { label: '60-character name', describeBooths: (context) => [describeExtremeBooth(context)] },
 };
+
+function describeUnsettledBooths(context) {
+  const [currentBooth] = describeDemoBooths(context);
+  return [{ ...currentBooth, expenses: [], holderNames: {}, cashCounts: [] }];
+}
 
 // On the free plan the second booth is read-only, as after a lapse.
 function describeTwoActiveBooths(context) {
