@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { palette, space } from '../constants/theme';
+import { formatWon } from '../utils/money';
 import AmountLine from './AmountLine';
 import AppIcon from './AppIcon';
 import AppText from './AppText';
@@ -13,7 +14,7 @@ export default function AmountEntry({ picture, label, description, amount, amoun
     <>
       {picture}
       <View style={sharedStyles.fill}>
-        <AmountLine amount={amount} color={amountColor} minLabelWidth={80}>
+        <AmountLine amount={amount} color={amountColor} minLabelWidth={64}>
           <View style={sharedStyles.fill}>
             <AppText weight="semibold">{label}</AppText>
             <AppText variant="small" color={palette.muted}>
@@ -27,7 +28,11 @@ export default function AmountEntry({ picture, label, description, amount, amoun
 
   if (!onPress) return <View style={styles.entry}>{content}</View>;
   return (
-    <PressableArea onPress={() => onPress()} style={styles.entry}>
+    <PressableArea
+      aria-label={`${label}, ${description}, ${formatWon(amount)}`}
+      onPress={() => onPress()}
+      style={styles.entry}
+    >
       {content}
       <AppIcon name="chevron-forward" size={18} color={palette.muted} />
     </PressableArea>

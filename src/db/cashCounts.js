@@ -4,25 +4,37 @@ import { listSaleDays } from './saleDays';
 import { listMethodTotals } from './saleTotals';
 
 /**
- * Resolves with `{ booth, cashDays }`. `cashDays` covers, newest first, each day with a sale or a stored count, and
- * `today` unless the booth is read-only. An element is
- * `{ day, cashFloat, cashRevenue, countedTotal, denominationCounts, expectedTotal, difference }`.
+ * Resolves with `{ booth, cashDays }`. `cashDays` holds a result of `getCashDay`, newest first, for each day with a
+ * sale, a float or a count, and for `today` unless the booth is read-only.
  */
 export async function getCashCountOverview(connection, { boothId, today }) {
   const booth = await getBooth(connection, { boothId });
-  const rows = await connection.getAll('SELECT * FROM cash_counts WHERE booth_id = ?', [boothId]);
+  const storedDays = await connection.getAll('SELECT day FROM cash_counts WHERE booth_id = ?', [boothId]);
   const saleDays = await listSaleDays(connection, { boothId });
 
-  const days = new Set([...rows, ...saleDays].map(({ day }) => day));
+  const days = new Set([...storedDays, ...saleDays].map(({ day }) => day));
   if (!booth.readOnlyReason) days.add(today);
 
   const cashDays = [];
-  for (const day of [...days].sort().reverse()) {
-    const methodTotals = await listMethodTotals(connection, { boothId, day });
-    const cashRevenue = methodTotals.find(({ method }) => method === 'cash').revenue;
-    cashDays.push(buildCashDay({ day, cashRevenue, ...rows.find((row) => row.day === day) }));
-  }
+  for (const day of [...days].sort().reverse()) cashDays.push(await getCashDay(connection, { boothId, day }));
   return { booth, cashDays };
+}
+
+/** Resolves with `{ day, cashFloat, cashRevenue, countedTotal, denominationCounts, expectedTotal, difference }`. */
+export async function getCashDay(connection, { boothId, day }) {
+  const row = await connection.getFirst('SELECT * FROM cash_counts WHERE booth_id = ? AND day = ?', [boothId, day]);
+  const methodTotals = await listMethodTotals(connection, { boothId, day });
+
+  const { cashFloat = 0, countedTotal = null, denominationCounts = null } = row ?? {};
+  const cashRevenue = methodTotals.find(({ method }) => method === 'cash').revenue;
+  return {
+    day,
+    cashFloat,
+    cashRevenue,
+    countedTotal,
+    denominationCounts: denominationCounts && JSON.parse(denominationCounts),
+    ...reconcileCash({ cashFloat, cashRevenue, countedTotal }),
+  };
 }
 
 /** Sets the float of `day` and keeps its count. */
@@ -42,15 +54,4 @@ export function saveCashCount(connection, { boothId, day, countedTotal, denomina
        SET counted_total = excluded.counted_total, denomination_counts = excluded.denomination_counts`,
     [boothId, day, countedTotal, denominationCounts && JSON.stringify(denominationCounts)],
   );
-}
-
-function buildCashDay({ day, cashRevenue, cashFloat = 0, countedTotal = null, denominationCounts = null }) {
-  return {
-    day,
-    cashFloat,
-    cashRevenue,
-    countedTotal,
-    denominationCounts: denominationCounts && JSON.parse(denominationCounts),
-    ...reconcileCash({ cashFloat, cashRevenue, countedTotal }),
-  };
 }

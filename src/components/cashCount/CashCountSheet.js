@@ -4,9 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import { MAX_CASH_COUNT } from '../../constants/limits';
 import { space } from '../../constants/theme';
-import { saveCashCount } from '../../db/cashCounts';
+import { getCashDay, saveCashCount } from '../../db/cashCounts';
 import { reconcileCash } from '../../domain/cashCount';
 import { buildCashCountFormValues, parseCashCountFormValues } from '../../domain/cashCountForm';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useDatabaseWrite } from '../../hooks/useDatabaseWrite';
 import { formatInteger } from '../../utils/money';
 import FormMoneyField from '../FormMoneyField';
@@ -21,10 +22,12 @@ const MODES = ['total', 'denominations'];
 export default function CashCountSheet({ boothId, cashDay, dateLabel, onClose }) {
   const { t } = useTranslation();
   const writeDatabase = useDatabaseWrite();
+  // `cashDay` is fixed at opening, and can predate a float that was saved just before.
+  const { data: currentCashDay = cashDay } = useDatabaseQuery(getCashDay, { boothId, day: cashDay.day });
   const form = useForm({ mode: 'onChange', defaultValues: buildCashCountFormValues(cashDay) });
   const values = useWatch({ control: form.control });
   const { countedTotal } = parseCashCountFormValues(values);
-  const { expectedTotal, difference } = reconcileCash({ ...cashDay, countedTotal });
+  const { expectedTotal, difference } = reconcileCash({ ...currentCashDay, countedTotal });
 
   function changeMode(mode) {
     if (mode === 'total' && countedTotal !== null) form.setValue('countedTotal', formatInteger(countedTotal));

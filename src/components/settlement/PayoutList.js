@@ -43,7 +43,7 @@ function PayoutRow({ payer, payee, amount }) {
 
   return (
     <View accessible role="listitem" aria-label={label}>
-      <AmountLine amount={amount} variant="heading" color={palette.rose} minLabelWidth="auto">
+      <AmountLine amount={amount} color={palette.rose} minLabelWidth="auto">
         <PayoutParty member={payer} />
         <AppIcon name="arrow-forward" size={16} color={palette.muted} />
         <PayoutParty member={payee} />
@@ -55,7 +55,7 @@ function PayoutRow({ payer, payee, amount }) {
 function PayoutParty({ member }) {
   return (
     <>
-      <MemberAvatar member={member} size={28} />
+      <MemberAvatar member={member} size={26} />
       <AppText weight="semibold" style={styles.text}>
         {member.name}
       </AppText>

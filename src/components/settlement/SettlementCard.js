@@ -25,7 +25,7 @@ export default function SettlementCard({ boothId, report, onEditShares }) {
 
   return (
     <SurfaceCard style={styles.card}>
-      <AmountLine amount={settlement.revenue} minLabelWidth={150}>
+      <AmountLine amount={settlement.revenue} minLabelWidth="auto">
         <AppText role="heading" weight="bold" style={styles.label}>
           {t('settlement.title')}
         </AppText>
@@ -58,22 +58,24 @@ function MemberShareRow({ boothId, member, memberShare, shareLabel }) {
   const { t } = useTranslation();
   const openOverlay = useOpenOverlay();
   const { ownRevenue, poolShare, total } = memberShare;
+  const breakdown = t('settlement.breakdown', { ownRevenue, poolShare });
 
   return (
     <PressableArea
+      aria-label={`${member.name}, ${shareLabel}, ${formatWon(total)}, ${breakdown}`}
       onPress={() => openOverlay(MemberRevenueSheet, { boothId, member, memberShare, shareLabel })}
       style={styles.memberRow}
     >
       <MemberAvatar member={member} size={40} />
       <View style={sharedStyles.fill}>
         <AmountLine amount={total} variant="heading">
-          <AppText weight="semibold" numberOfLines={2} style={styles.label}>
+          <AppText weight="semibold" style={styles.label}>
             {member.name}
           </AppText>
           <StatusBadge label={shareLabel} />
         </AmountLine>
         <AppText variant="caption" color={palette.muted}>
-          {t('settlement.breakdown', { ownRevenue, poolShare })}
+          {breakdown}
         </AppText>
       </View>
     </PressableArea>
