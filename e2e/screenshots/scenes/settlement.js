@@ -20,7 +20,7 @@ async function captureSettlementPanel(app) {
   await app.openBooth();
   await openSettlement(app);
   await app.capture('1-panel');
-  await captureSheet(app, /\d% /, '2-member');
+  await captureSheet(app, /\d%, /, '2-member');
   await captureSheet(app, t('settlement.pool'), '3-pool');
   await captureSheet(app, new RegExp(t('balances.pays')), '4-balance');
   await app.capture('5-balances');
@@ -76,6 +76,45 @@ module.exports = [
       await app.capture('7-add-expense');
       await app.pressButton(t('common.save'));
       await app.capture('8-expense-errors');
+    },
+  },
+  {
+    name: 'settlement-unsettled',
+    query: { scenario: 'unsettled' },
+    async run(app) {
+      const { t } = app;
+      await app.openBooth();
+      await openSettlement(app);
+      await app.page.getByRole('radiogroup', { name: t('methods.card_external') }).scrollIntoViewIfNeeded();
+      await app.capture('1-holder-question');
+      await app.pressButton(t('expenses.title'));
+      await app.capture('2-no-expenses');
+    },
+  },
+  {
+    name: 'settlement-invalid-shares',
+    query: { scenario: 'demo' },
+    async run(app) {
+      const { t } = app;
+      await app.pressButton(new RegExp(t('boothMenu.open', { name: '.*' })));
+      await app.pressButton(t('common.edit'));
+      await app.fillField(t('boothMembers.shareLabel', { number: 1 }), '30');
+      await app.pressButton(t('common.save'));
+      await app.openBooth();
+      await openSettlement(app);
+      await app.capture('panel');
+    },
+  },
+  {
+    name: 'settlement-large',
+    query: { scenario: 'large' },
+    async run(app) {
+      await app.openBooth();
+      await openSettlement(app);
+      await app.capture('1-panel');
+      await captureSheet(app, 'Member 1', '2-member');
+      await app.page.getByRole('listitem').nth(4).scrollIntoViewIfNeeded();
+      await app.capture('3-payouts');
     },
   },
   {
