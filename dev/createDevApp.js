@@ -40,8 +40,8 @@ export async function createDevApp({ standIns = {}, optionOverrides = {}, initia
     }, [options]);
 
     useEffect(() => {
-      if (pendingScenario) loadScenario(baseServices, pendingScenario).finally(() => setPendingScenario(null));
-    }, [pendingScenario]);
+      if (pendingScenario) loadScenario(services, pendingScenario).finally(() => setPendingScenario(null));
+    }, [pendingScenario, services]);
 
     useEffect(() => {
       if (pendingOfflineDayCount) {
