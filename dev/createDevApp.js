@@ -25,10 +25,15 @@ export async function createDevApp({ standIns = {}, optionOverrides = {}, initia
   };
   const plan = createFakePlanService(initialOptions);
 
+  function createScenarioTask(scenarioName, languageCode) {
+    return { scenarioName, writeData: () => loadScenario({ ...baseServices, languageCode }, scenarioName) };
+  }
+  const initialTask = initialScenario ? createScenarioTask(initialScenario, initialOptions.languageCode) : null;
+
   return function DevApp() {
     const [options, setOptions] = useState(initialOptions);
-    const [pendingScenario, setPendingScenario] = useState(initialScenario);
-    const [pendingOfflineDayCount, setPendingOfflineDayCount] = useState(null);
+    // A task opens its own connection, so App is unmounted while one runs.
+    const [task, setTask] = useState(initialTask);
     const [launchCount, setLaunchCount] = useState(1);
     const { languageCode } = options;
     const services = useMemo(() => ({ ...baseServices, plan, languageCode }), [languageCode]);
@@ -40,14 +45,8 @@ export async function createDevApp({ standIns = {}, optionOverrides = {}, initia
     }, [options]);
 
     useEffect(() => {
-      if (pendingScenario) loadScenario(services, pendingScenario).finally(() => setPendingScenario(null));
-    }, [pendingScenario, services]);
-
-    useEffect(() => {
-      if (pendingOfflineDayCount) {
-        backdatePlanCheck(baseServices, pendingOfflineDayCount).finally(() => setPendingOfflineDayCount(null));
-      }
-    }, [pendingOfflineDayCount]);
+      task?.writeData().finally(() => setTask(null));
+    }, [task]);
 
     function changeOptions(changes) {
       plan.configure(changes);
@@ -58,25 +57,24 @@ export async function createDevApp({ standIns = {}, optionOverrides = {}, initia
 
     function simulateOfflineDays(dayCount) {
       changeOptions({ isPaid: true, forcedError: 'network' });
-      setPendingOfflineDayCount(dayCount);
+      setTask({ writeData: () => backdatePlanCheck(baseServices, dayCount) });
     }
 
     function restartApp() {
       setLaunchCount(launchCount + 1);
     }
 
-    const isWritingData = pendingScenario !== null || pendingOfflineDayCount !== null;
     const panel = (
       <DevPanel
         options={options}
-        pendingScenario={pendingScenario}
-        isWritingData={isWritingData}
+        pendingScenario={task?.scenarioName}
+        isWritingData={task !== null}
         onChangeOptions={changeOptions}
-        onLoadScenario={setPendingScenario}
+        onLoadScenario={(scenarioName) => setTask(createScenarioTask(scenarioName, languageCode))}
         onSimulateOfflineDays={simulateOfflineDays}
         onRestart={restartApp}
       />
     );
-    return <DevShell panel={panel}>{!isWritingData && <App key={launchCount} services={services} />}</DevShell>;
+    return <DevShell panel={panel}>{!task && <App key={launchCount} services={services} />}</DevShell>;
   };
 }
