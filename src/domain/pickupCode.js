@@ -3,7 +3,7 @@ import { normalizeText } from '../utils/text';
 const WEB_LINK_PREFIX = /^https?:\/\//i;
 const FULL_WIDTH_ASCII = /[\uFF01-\uFF5E]/g;
 const NUL_SYMBOL = '\u2400';
-const SHORT_CODE_LENGTH = 20;
+const SHORT_CODE_LENGTH = 18;
 
 /** Lists the distinct payloads of `scanFromURLAsync` results. On Android `data` is display text and `raw` is whole. */
 export function listDecodedCodes(scanResults) {

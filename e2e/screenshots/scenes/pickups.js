@@ -88,6 +88,8 @@ module.exports = [
       await takePhoto(app, 'pickups.details.handOver');
       await app.pressButton(t('pickups.details.handOver'));
       await app.getText(t('pickups.toasts.handed')).click();
+      await app.pressButton(t('pickups.filters.pending', { pickupCount: 0 }));
+      await capture('nothing-pending');
 
       await openCamera(app, [NEW_CODE, TRANSFER_CODE]);
       await takePhoto(app, 'pickups.camera.chooseCode');
@@ -151,6 +153,8 @@ module.exports = [
       await app.pressButton(/^(Paper Garden|종이 정원)/);
       await app.openTab(app.t('tabs.Pickups'));
       await app.capture('list');
+      await openDetails(app, 1);
+      await app.capture('details');
     },
   },
 ];

@@ -12,8 +12,8 @@ import PressableArea from '../PressableArea';
 import PickupStatusBadge from './PickupStatusBadge';
 
 // The page and card padding, the status mark and the details button.
-const NON_TEXT_WIDTH = 128;
-const CODE_CHARACTER_WIDTH = 10.5;
+const NON_TEXT_WIDTH = 142;
+const CODE_CHARACTER_WIDTH = 11;
 
 /** A tap hands a pending pickup over. It opens the details of any other, and of every pickup when `isReadOnly`. */
 function PickupRow({ pickup, timeText, isReadOnly, onHandOver, onOpenDetails }) {
