@@ -43,7 +43,10 @@ export function useBoothMenu({ canActivate, canReplace }) {
 
     const toast = { title: t('boothCopy.copied'), message: t('boothCopy.nextStep') };
     const { isSaved, result: copyId } = await writeAndNotify(copyBooth, { boothId: booth.id, archivesSource }, toast);
-    if (isSaved) navigation.navigate('BoothEditor', { boothId: copyId });
+    if (!isSaved) return;
+    // The copy is active, so its editor must not return to the list of archived booths.
+    if (booth.archived) navigation.replace('BoothEditor', { boothId: copyId });
+    else navigation.navigate('BoothEditor', { boothId: copyId });
   }
 
   function handleArchive(booth) {

@@ -24,7 +24,10 @@ export default function BoothForm({ title, booth, memberUsages }) {
   const navigation = useNavigation();
   const writeWithinPlan = usePlanGatedWrite();
   const pageRef = useRef(null);
-  const { control, formState, handleSubmit, trigger } = useForm({ defaultValues: buildBoothFormValues(booth) });
+  const { control, formState, handleSubmit, trigger } = useForm({
+    mode: 'onChange',
+    defaultValues: buildBoothFormValues(booth),
+  });
   const disableGuard = useDiscardGuard(formState.isDirty);
 
   async function saveBooth(values) {
@@ -34,7 +37,7 @@ export default function BoothForm({ title, booth, memberUsages }) {
       : await writeWithinPlan(insertBooth, params, { isReadOnlyExempt: true });
     if (!isSaved) return;
     disableGuard();
-    navigation.popTo('BoothList');
+    navigation.goBack();
   }
 
   // An invalid text field is revealed by receiving focus, which a date field cannot.

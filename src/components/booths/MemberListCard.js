@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useController, useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -22,16 +22,19 @@ export default function MemberListCard({ control, trigger, memberUsages }) {
   const confirmRemoval = useMemberRemovalPrompt();
   const { fields, append, remove } = useFieldArray({ control, name: 'members' });
   const { field: equalSplitField } = useController({ control, name: 'isEqualSplit' });
-  const { errors, isSubmitted } = useFormState({ control, name: 'members' });
+  const { errors } = useFormState({ control, name: 'members' });
   const members = useWatch({ control, name: 'members' });
 
   const isEqualSplit = equalSplitField.value;
   const summary = summarizeSplit(t, members, isEqualSplit);
 
   // Editing or removing one member can resolve another member's duplicate name.
-  useEffect(() => {
-    if (isSubmitted) trigger('members');
-  }, [isSubmitted, members, trigger]);
+  const revalidateNames = useEffectEvent(() => {
+    fields.forEach((_field, index) => {
+      if (errors.members?.[index]?.name) trigger(`members.${index}.name`);
+    });
+  });
+  useEffect(() => revalidateNames(), [members]);
 
   function addMember() {
     if (fields.length < MAX_MEMBER_COUNT) append(buildNewMemberValues(members));

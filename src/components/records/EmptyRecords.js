@@ -12,7 +12,7 @@ export default function EmptyRecords({ booth, isFiltered, onClearFilter }) {
   if (isFiltered) {
     return (
       <EmptyState icon="calendar-outline" title={t('records.emptyDayTitle')} message={t('records.emptyDayMessage')}>
-        <ActionButton variant="secondary" label={t('records.showAllDays')} onPress={onClearFilter} />
+        <ActionButton label={t('records.showAllDays')} onPress={onClearFilter} />
       </EmptyState>
     );
   }

@@ -22,7 +22,7 @@ export default {
   },
   archivedBooths: {
     title: 'Archived',
-    hint: 'Archived booths keep their records. You can view, export and copy them at any time.',
+    hint: 'Archived booths keep their records. You can still view, export and copy them.',
     emptyTitle: 'No archived booths',
     viewActive: 'View active booths',
   },
@@ -44,7 +44,10 @@ export default {
   boothCopy: {
     title: 'Copy for next event',
     effects: {
-      kept: { title: 'The same table', description: 'Items, photos, set prices, members and bank details.' },
+      kept: {
+        title: 'The same table',
+        description: 'Your items with their photos and set prices, members and bank details.',
+      },
       stock: { title: 'Stock carries over', description: 'What is left becomes the starting stock.' },
       omitted: { title: 'Sales start from zero', description: 'Sales, pickups and expenses stay in the original.' },
     },
@@ -73,7 +76,7 @@ export default {
     equalHint: 'Goods that have no owner are split equally.',
     total: 'Total {{percent, integer}}%',
     equalShare: '1/{{memberCount}} each',
-    totalWarning: 'You can save, but shared goods are not split until the shares total 100%.',
+    totalWarning: 'Shared goods are not split until the shares total 100%.',
     add: 'Add member',
     splitEqually: 'Split equally',
     nameLabel: 'Name of member {{number}}',
@@ -84,7 +87,7 @@ export default {
     nameRequired: 'Enter a name, or remove this member.',
     duplicateName: 'Another member already has this name.',
     removeTitle: 'Remove {{name}}?',
-    removeMessage: 'They own no items. They are removed when you save.',
+    removeMessage: 'They own no items, so nothing else changes.',
     removeOwnerMessage_one: 'Their item becomes shared when you save.',
     removeOwnerMessage_other: 'Their {{count, integer}} items become shared when you save.',
     remove: 'Remove',
