@@ -51,6 +51,18 @@ test('lists sales newest first with their items, time, method, total and status'
   ]);
 });
 
+test('shows a sale that was made after its last visit', async () => {
+  await renderRecords([{ lines: [{ productName: 'Sticker' }] }]);
+  await openTab('POS');
+  await pressButton('Stand');
+  await pressButton('Checkout');
+  await pressButton('Confirm');
+
+  await openTab('Records');
+
+  expect(listSaleRowNames()).toEqual(['Stand, 2:41 PM · Cash, ₩12,000', 'Sticker, 2:40 PM · Cash, ₩3,000']);
+});
+
 test('in Seoul, sales at Saturday 23:59, Sunday 00:01 and Sunday 08:30 are one on Saturday and two on Sunday', async () => {
   await renderRecords(WEEKEND_SALES);
 
