@@ -2,7 +2,6 @@ import { screen, within } from '@testing-library/react-native';
 
 import { advanceTime, getButton, pressButton } from '../support/interactions';
 import { renderApp, restartApp } from '../support/renderApp';
-import { createTestDatabaseFile } from '../support/testDatabase';
 
 const STICKER_LINES = [{ productName: 'Sticker' }];
 const BOOTH_WITH_SALES = {
@@ -94,10 +93,21 @@ test.each([
   expect(getButton(expectedName)).toBeOnTheScreen();
 });
 
+test.each([
+  ['Free plan', 'Plan'],
+  ['Settings', 'Settings'],
+  ['Restore a backup', /^Restore/],
+])('%s opens its screen', async (buttonName, expectedTitle) => {
+  await renderApp();
+
+  await pressButton(buttonName);
+
+  expect(screen.getAllByRole('heading')[0]).toHaveTextContent(expectedTitle);
+});
+
 test('shows the booths on Retry after a failed load', async () => {
-  const databaseFile = createTestDatabaseFile();
-  await renderApp({ booths: [{ name: 'Booth A', archived: true }], services: { databaseFile } });
-  databaseFile.failStatement(/archived_count/, 'disk I/O error');
+  const { services } = await renderApp({ booths: [{ name: 'Booth A', archived: true }] });
+  services.databaseFile.failStatement(/archived_count/, 'disk I/O error');
   await pressButton('Archived');
 
   await pressButton('Retry');

@@ -72,6 +72,7 @@ module.exports = [
       await chooseFromBoothMenu(app, app.t('boothCopy.title'));
       await app.capture('copy');
       await app.pressButton(app.t('boothCopy.archiveAndCopy'));
+      await app.getButton(app.t('common.save')).waitFor();
       await app.capture('copied');
 
       await app.pressButton(app.t('common.save'));
@@ -92,6 +93,11 @@ module.exports = [
   {
     name: 'booths-lapsed',
     query: { scenario: 'twoBooths' },
+    run: (app) => app.capture('list'),
+  },
+  {
+    name: 'booths-large',
+    query: { scenario: 'large' },
     run: (app) => app.capture('list'),
   },
   {

@@ -3,6 +3,10 @@ async function openRecords(app) {
   await app.openTab(app.t('tabs.Records'));
 }
 
+function waitForSales(app) {
+  return app.getButton(/ · .*₩/).waitFor();
+}
+
 function openCompletedSale(app, method) {
   return app.pressButton(new RegExp(`×.* · ${app.t(`methods.${method}`)}, ₩[\\d,]+$`));
 }
@@ -13,14 +17,17 @@ module.exports = [
     query: { scenario: 'demo' },
     async run(app) {
       await openRecords(app);
+      await waitForSales(app);
       await app.capture('list');
       await openCompletedSale(app, 'cash');
       await app.capture('details');
       await app.pressButton(app.t('saleDetails.void'));
       await app.capture('void');
       await app.pressButton(app.t('saleDetails.confirmVoid'));
+      const voidedRow = app.getButton(new RegExp(`, ${app.t('records.voided')}$`));
+      await voidedRow.waitFor();
       await app.capture('voided');
-      await app.pressButton(new RegExp(`, ${app.t('records.voided')}$`));
+      await voidedRow.click();
       await app.capture('voided-details');
 
       await app.pressButton(app.t('common.done'));
@@ -56,6 +63,7 @@ module.exports = [
     query: { scenario: 'extreme' },
     async run(app) {
       await openRecords(app);
+      await waitForSales(app);
       await app.capture('list');
       await openCompletedSale(app, 'transfer');
       await app.capture('details');

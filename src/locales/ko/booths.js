@@ -21,7 +21,7 @@ export default {
   },
   archivedBooths: {
     title: '보관함',
-    hint: '보관한 부스의 내역은 그대로 남아요. 언제든 열어 보고, 내보내고, 복사할 수 있어요.',
+    hint: '보관한 부스의 내역은 그대로 남아요. 언제든 내보내거나 복사할 수 있어요.',
     emptyTitle: '보관한 부스가 없어요',
     viewActive: '운영 중인 부스 보기',
   },
