@@ -35,10 +35,10 @@ export function changeLineQty(cart, productId, qtyDelta) {
   return { ...cart, lines: cart.lines.map((line) => (line.productId === productId ? { productId, qty } : line)) };
 }
 
-/** Removing the last line also removes the manual discount, so that it cannot apply to the next buyer. */
+/** Removing the last line resets the cart, so that its manual discount cannot apply to the next buyer. */
 export function removeLines(cart, productIds) {
   const lines = cart.lines.filter((line) => !productIds.includes(line.productId));
-  return { ...cart, lines, manualDiscount: lines.length === 0 ? 0 : cart.manualDiscount };
+  return lines.length === 0 ? createCart(cart.id) : { ...cart, lines };
 }
 
 /** Adds the lines and the manual discount of `sourceCart` to `cart`, which keeps its id. */

@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import CheckoutSheet from '../components/checkout/CheckoutSheet';
+import { useDatabase } from '../context/DatabaseContext';
 import { useOpenOverlay } from '../context/OverlayContext';
 import { useServices } from '../context/ServicesContext';
 import { useToastActions } from '../context/ToastContext';
 import { voidSale } from '../db/saleCorrections';
 import { insertSale } from '../db/sales';
 import { createCart, isCartEmpty, mergeCarts } from '../domain/cart';
+import { describeError } from '../utils/AppError';
 import { formatWon } from '../utils/money';
 import { useDatabaseWrite } from './useDatabaseWrite';
 
@@ -21,6 +23,7 @@ export function useCheckout({ booth, catalog, cartStore, cartActions }) {
   const { showToast } = useToastActions();
   const navigation = useNavigation();
   const openOverlay = useOpenOverlay();
+  const database = useDatabase();
   const writeDatabase = useDatabaseWrite();
   const boothId = booth.id;
 
@@ -44,8 +47,13 @@ export function useCheckout({ booth, catalog, cartStore, cartActions }) {
   }
 
   async function undoSale(soldCart) {
-    const { isSaved } = await writeDatabase(voidSale, { boothId, saleId: soldCart.id }, OPEN_CHECKOUT_WRITE_OPTIONS);
-    if (!isSaved) return;
+    try {
+      await database.write(voidSale, { boothId, saleId: soldCart.id }, OPEN_CHECKOUT_WRITE_OPTIONS);
+    } catch (error) {
+      // The usual "Nothing was saved" would read as a successful Undo.
+      showToast({ tone: 'error', title: t('checkout.notUndone'), message: describeError(t, error) });
+      return;
+    }
 
     const refillsCart = isCartEmpty(cartStore.getState());
     if (refillsCart) cartStore.updateState((cart) => mergeCarts(cart, soldCart));

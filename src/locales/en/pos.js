@@ -68,6 +68,7 @@ export default {
     saved: 'Sale saved',
     changeDue: 'Change {{amount, won}}',
     undone: 'Sale voided',
+    notUndone: 'The sale was not voided',
     cartRefilled: 'Its items are back in the cart.',
     cashLimit: {
       title: 'Too much for cash',

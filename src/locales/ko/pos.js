@@ -67,6 +67,7 @@ export default {
     saved: '판매를 저장했어요',
     changeDue: '거스름돈 {{amount, won}}',
     undone: '판매를 취소했어요',
+    notUndone: '판매가 취소되지 않았어요',
     cartRefilled: '굿즈를 장바구니에 다시 담았어요.',
     cashLimit: {
       title: '현금 한도를 넘었어요',

@@ -1,0 +1,54 @@
+const { expect, test } = require('./support/fixtures');
+
+async function pressButtons(app, names) {
+  for (const name of names) await app.pressButton(name);
+}
+
+async function reloadIntoBooth(app) {
+  await app.page.reload();
+  await app.openBooth();
+}
+
+test.beforeEach(async ({ app }) => {
+  await app.launch({ scenario: 'demo' });
+  await app.openBooth();
+  await pressButtons(app, ['Cat sticker', 'Cat sticker', 'Acrylic stand']);
+});
+
+test('a sale persists across a reload', async ({ app }) => {
+  await pressButtons(app, ['Checkout', '50,000', 'Confirm']);
+  await expect(app.getText('Sale saved')).toBeVisible();
+
+  await reloadIntoBooth(app);
+
+  await expect(app.getButton('Cat sticker')).toHaveAccessibleName('Cat sticker, ₩3,000, 44 left');
+});
+
+test('a cart persists across a reload', async ({ app }) => {
+  // The cart is saved in the background. Records loads through the same queue, so its rows show that the save is done.
+  await app.openTab('Records');
+  await expect(app.getText('Cash')).toBeVisible();
+
+  await reloadIntoBooth(app);
+
+  await expect(app.getButton('2 items')).toHaveAccessibleName('2 items · 3 pcs, ₩18,000, Cart');
+});
+
+test('a double tap on Confirm saves one sale and stays on POS', async ({ app, page }) => {
+  await app.pressButton('Checkout');
+
+  await app.getButton('Confirm').dblclick();
+
+  await expect(app.getButton('Cat sticker')).toHaveAccessibleName('Cat sticker, ₩3,000, 44 left');
+  await expect(page.getByRole('tab', { name: 'POS', selected: true })).toBeVisible();
+});
+
+test('the whole checkout fits a 320 × 568 screen', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await app.pressButton('Checkout');
+
+  for (const name of ['Discount', 'Cash', '000', 'Confirm']) {
+    await expect(app.getButton(name)).toBeInViewport({ ratio: 1 });
+  }
+});

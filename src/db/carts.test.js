@@ -1,0 +1,83 @@
+import { listRows, openTestDatabase, seedBooth } from '../../test/support/testDatabase';
+import { createCart } from '../domain/cart';
+import { getCurrentCart, holdCurrentCart, listHeldCarts, resumeHeldCart, saveCurrentCart } from './carts';
+
+const LINES = [
+  { productId: 'zine', qty: 1 },
+  { productId: 'sticker', qty: 2 },
+];
+
+let database;
+let boothId;
+
+beforeEach(async () => {
+  database = await openTestDatabase();
+  ({ boothId } = await seedBooth(database, {
+    products: [
+      { id: 'sticker', name: 'Sticker' },
+      { id: 'zine', name: 'Zine' },
+    ],
+  }));
+});
+
+function buildCart(id, overrides = {}) {
+  return { ...createCart(id), lines: LINES, ...overrides };
+}
+
+test('stores the lines in order, with the discount', async () => {
+  await database.write(saveCurrentCart, { boothId, cart: buildCart('first', { manualDiscount: 500 }) });
+
+  expect(await database.read(getCurrentCart, { boothId })).toMatchObject({
+    id: 'first',
+    lines: LINES,
+    manualDiscount: 500,
+  });
+});
+
+test('saving an empty cart deletes the stored one', async () => {
+  await database.write(saveCurrentCart, { boothId, cart: buildCart('first') });
+
+  await database.write(saveCurrentCart, { boothId, cart: createCart('second') });
+
+  expect(await listRows(database, 'carts')).toEqual([]);
+});
+
+test('skips the line of a product that no longer exists', async () => {
+  const cart = buildCart('first', { lines: [{ productId: 'deleted', qty: 1 }, ...LINES] });
+
+  await database.write(saveCurrentCart, { boothId, cart });
+
+  expect((await database.read(getCurrentCart, { boothId })).lines).toEqual(LINES);
+});
+
+test("does not return another booth's cart", async () => {
+  const otherBooth = await seedBooth(database, { archived: true });
+  await database.write(saveCurrentCart, { boothId, cart: buildCart('first') });
+
+  expect(await database.read(getCurrentCart, { boothId: otherBooth.boothId })).toBeNull();
+});
+
+test('lists held carts oldest first', async () => {
+  await database.write(holdCurrentCart, { boothId, cart: buildCart('older') });
+  jest.advanceTimersByTime(1_000);
+  await database.write(holdCurrentCart, { boothId, cart: buildCart('newer') });
+
+  expect(await database.read(listHeldCarts, { boothId })).toMatchObject([{ id: 'older' }, { id: 'newer' }]);
+});
+
+test('resuming exchanges the held cart for the current one', async () => {
+  await database.write(holdCurrentCart, { boothId, cart: buildCart('first') });
+
+  const cart = await database.write(resumeHeldCart, { boothId, cartId: 'first', currentCart: buildCart('second') });
+
+  expect(cart.id).toBe('first');
+  expect(await database.read(listHeldCarts, { boothId })).toMatchObject([{ id: 'second' }]);
+});
+
+test('resuming a missing cart rejects and holds nothing', async () => {
+  const params = { boothId, cartId: 'missing', currentCart: buildCart('first') };
+
+  await expect(database.write(resumeHeldCart, params)).rejects.toMatchObject({ code: 'cart_missing' });
+
+  expect(await database.read(listHeldCarts, { boothId })).toEqual([]);
+});

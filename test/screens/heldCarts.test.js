@@ -1,0 +1,103 @@
+import { screen } from '@testing-library/react-native';
+
+import { holdCurrentCart } from '../../src/db/carts';
+import { createCart } from '../../src/domain/cart';
+import { getButton, pressButton } from '../support/interactions';
+import { renderApp, renderBoothHub, restartApp } from '../support/renderApp';
+import { ACRYLIC_STAND, getCartBar, openCartSheet, pressButtons, sellProducts, STICKER } from '../support/selling';
+import { listRows } from '../support/testDatabase';
+
+const BOOTH = { products: [ACRYLIC_STAND, STICKER] };
+
+async function holdProducts(productNames) {
+  await pressButtons(productNames);
+  await openCartSheet();
+  await pressButton('Hold');
+}
+
+async function openHeldCartWithStickerHidden(productNames) {
+  const { database, booths } = await renderApp({
+    booths: [{ products: [ACRYLIC_STAND, { ...STICKER, active: false }] }],
+  });
+  const { boothId, products } = booths[0];
+  const lines = products.filter(({ name }) => productNames.includes(name)).map(({ id }) => ({ productId: id, qty: 1 }));
+  await database.write(holdCurrentCart, { boothId, cart: { ...createCart('held'), lines } });
+  await pressButtons(['Moonlight Cats', 'Held 1']);
+}
+
+test('a held cart is sold after the next buyer', async () => {
+  const { database } = await renderBoothHub(BOOTH);
+  await holdProducts(['Sticker', 'Sticker']);
+  await sellProducts(['Acrylic stand']);
+
+  await pressButtons(['Held 1', 'Resume', 'Checkout', 'Confirm']);
+
+  expect(await listRows(database, 'sales')).toMatchObject([{ total: 12_000 }, { total: 6_000 }]);
+  expect(screen.queryByText('Held')).not.toBeOnTheScreen();
+});
+
+test('a cart can be held from the bank transfer panel', async () => {
+  await renderBoothHub(BOOTH);
+
+  await pressButtons(['Sticker', 'Checkout', 'Bank transfer', 'Hold']);
+
+  expect(getButton('Held 1')).toBeOnTheScreen();
+  expect(getCartBar()).toHaveAccessibleName('Tap an item to start, ₩0, Cart');
+});
+
+test('resuming puts the current cart on hold', async () => {
+  await renderBoothHub(BOOTH);
+  await holdProducts(['Sticker']);
+
+  await pressButtons(['Acrylic stand', 'Held 1', 'Resume', 'Held 1']);
+
+  expect(screen.getByText('Acrylic stand ×1')).toBeOnTheScreen();
+});
+
+test('a held cart is discarded after a confirmation', async () => {
+  const { database } = await renderBoothHub(BOOTH);
+  await holdProducts(['Sticker']);
+
+  await pressButtons(['Held 1', 'Discard', 'Discard']);
+
+  expect(await listRows(database, 'carts')).toEqual([]);
+  expect(getButton('Sticker')).toBeOnTheScreen();
+});
+
+test('a held cart survives a restart', async () => {
+  const { services } = await renderBoothHub(BOOTH);
+  await holdProducts(['Sticker']);
+
+  await restartApp(services);
+  await pressButtons(['Moonlight Cats', 'Held 1', 'Resume']);
+
+  expect(getCartBar()).toHaveAccessibleName('1 item · 1 pc, ₩3,000, Cart');
+});
+
+test('a failed hold keeps the cart', async () => {
+  const { services } = await renderBoothHub(BOOTH);
+  await pressButton('Sticker');
+  await openCartSheet();
+  services.databaseFile.failStatement(/INTO cart_lines/);
+
+  await pressButtons(['Hold', 'Close']);
+
+  expect(screen.getByText('Nothing was saved')).toBeOnTheScreen();
+  expect(getCartBar()).toHaveAccessibleName('1 item · 1 pc, ₩3,000, Cart');
+});
+
+test('resuming drops a hidden item with a notice', async () => {
+  await openHeldCartWithStickerHidden(['Acrylic stand', 'Sticker']);
+
+  await pressButton('Resume');
+
+  expect(screen.getByText('1 item removed from the cart')).toBeOnTheScreen();
+  expect(getCartBar()).toHaveAccessibleName('1 item · 1 pc, ₩12,000, Cart');
+});
+
+test('a held cart of only hidden items cannot be resumed', async () => {
+  await openHeldCartWithStickerHidden(['Sticker']);
+
+  expect(screen.getByText('Its items are no longer on sale.')).toBeOnTheScreen();
+  expect(getButton('Resume')).toBeDisabled();
+});
