@@ -12,15 +12,17 @@ const FREE_PRICE = /^(free|무료|무료 ?배포)$/i;
 const ZERO_DECIMALS = /\.00?(?=\D*$)/;
 const STOCK_UNIT = /(\d) ?(장|권|부|매|세트|sets?)$/i;
 
-/** Converts a string, a number or null to normalized text with single spaces. */
+/** Converts a string, a number or null to normalized text with single spaces. A lone dash or a rule is blank. */
 export function toCellText(value) {
   if (typeof value === 'number') return String(Number(value.toPrecision(SPREADSHEET_PRECISION)));
-  return normalizeText(value ?? '').replace(/\s+/g, ' ');
+  return normalizeText(value ?? '')
+    .replace(/\s+/g, ' ')
+    .replace(BLANK_PLACEHOLDER, '');
 }
 
 /** Returns `{ product }`, or `{ errorCode, cellText? }` for the first problem in the row `cells`. */
 export function parseProductCells(cells, columns) {
-  const fieldTexts = IMPORT_FIELDS.map((field) => (cells[columns[field]] ?? '').replace(BLANK_PLACEHOLDER, ''));
+  const fieldTexts = IMPORT_FIELDS.map((field) => cells[columns[field]] ?? '');
   const [name, priceText, stockText, ownerName, category] = fieldTexts;
   const price = parseWholeNumber(priceText.replace(FREE_PRICE, '0').replace(ZERO_DECIMALS, ''), MAX_PRICE);
   const stock = parseWholeNumber(stockText.replace(STOCK_UNIT, '$1').replace(ZERO_DECIMALS, ''), MAX_STOCK);
