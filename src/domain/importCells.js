@@ -7,7 +7,7 @@ import { parseWholeNumber } from './wholeNumber';
 const SPREADSHEET_PRECISION = 15;
 const BLANK_PLACEHOLDER = /^[-–—=_`]+$/;
 const FORMULA_ERROR = /^#(N\/A|NAME\?|[A-Z/0]+!)$/;
-const FREE_PRICE = /^(free|무료|무료 ?배포)$/i;
+const FREE_PRICE = /^(free|무료 ?(배포|나눔)?)$/i;
 // Three zeros are left alone, because the point of 3.000 could separate thousands.
 const ZERO_DECIMALS = /\.00?(?=\D*$)/;
 const STOCK_UNIT = /(\d) ?(장|권|부|매|세트|sets?)$/i;

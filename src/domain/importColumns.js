@@ -9,10 +9,10 @@ const HEADER_LABELS = {
     item product goods merch items products 상품 굿즈 제품 name 이름 품목 물품 아이템 항목 명칭 title 제목`,
   price: `sellingprice saleprice 판매가 판매가격 판매단가 현장가 현장판매가 price unitprice itemprice pricekrw pricewon
     prices 가격 retailprice 정가 소비자가 단가 금액`,
-  stock: `startingstock initialstock 시작재고 초기재고 처음재고 stock instock stockqty stockquantity inventory
+  stock: `startingstock initialstock 준비한재고 시작재고 초기재고 처음재고 stock instock stockqty stockquantity inventory
     재고 재고수량 재고량 준비수량 반입수량 quantity qty 수량 개수 갯수 제작수량`,
   owner: `owner ownername ownermember member artist creator seller
-    소유자 주인 멤버 담당멤버 작가 작가명 판매자 담당 담당자 제작자`,
+    굿즈주인 소유자 주인 멤버 담당멤버 작가 작가명 판매자 담당 담당자 제작자`,
   category: 'category categories 카테고리 분류 type 종류 구분 group',
 };
 const MATCHES_BY_LABEL = new Map(

@@ -9,13 +9,13 @@ export default {
     readFailed: '파일을 열지 못했어요. 휴대폰에 저장한 뒤 다시 선택해 주세요.',
     guideTitle: '쓰던 목록 그대로 가져와요',
     sample: {
-      header: '이름|가격|재고|멤버|분류',
+      header: '이름|가격|재고|주인|분류',
       first: '스티커|3,000|50|미나|지류',
       second: '키링|7,000|20|준|아크릴',
       third: '엽서|2,000|||',
     },
     tips: {
-      columns: '이름과 가격만 있으면 돼요. 재고, 멤버, 분류는 선택이에요.',
+      columns: '이름과 가격만 있으면 돼요. 재고, 주인, 분류는 선택이에요.',
       headers: '한글이나 영문 머리글이 있으면 열 순서는 상관없어요. 없으면 위 순서대로 읽어요.',
       preview: '추가하기 전에 미리 확인할 수 있어요.',
     },
@@ -26,7 +26,7 @@ export default {
     selectedCount: '추가할 굿즈 {{count, integer}}종',
     skippedCount: '{{count, integer}}개 행은 제외돼요',
     notSavedYet: '아직 저장되지 않았어요',
-    readByPosition: '머리글이 없어 이름, 가격, 재고, 멤버, 분류 순서로 읽었어요.',
+    readByPosition: '머리글이 없어 이름, 가격, 재고, 주인, 분류 순서로 읽었어요.',
     ignoredHeaders: '쓰지 않는 열: {{headers}}',
     ignoredRows: '제목·합계로 보고 건너뛴 행: {{rowNumbers}}',
     sections: {
