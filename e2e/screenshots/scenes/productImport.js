@@ -1,0 +1,80 @@
+const { buildProductRows, buildWorkbook } = require('../../../test/support/buildWorkbook');
+const { chooseFile } = require('../../support/chooseFile');
+
+const ROWS = {
+  en: [
+    ['Winter fair goods'],
+    ['Name', 'Price', 'Stock', 'Owner', 'Category', 'Notes'],
+    ['Moon keyring', 7_000, 20, 'Mina', 'Acrylic'],
+    ['Rabbit sticker', 3_000, 80, 'Hana', 'Stickers'],
+    ['Mini calendar', 'ask me', 10],
+    ['Postcard', 2_000],
+    ['Art book', 18_000, 30, 'Sora', 'Paper'],
+  ],
+  ko: [
+    ['겨울 페어 굿즈'],
+    ['상품명', '가격', '재고', '작가', '분류', '비고'],
+    ['달 키링', 7_000, 20, '미나', '아크릴'],
+    ['토끼 스티커', 3_000, 80, '하나', '스티커'],
+    ['미니 달력', '미정', 10],
+    ['밤하늘 엽서', 2_000],
+    ['아트북', 18_000, 30, '소라', '지류'],
+  ],
+};
+
+async function openImport({ openBooth, openTab, pressButton, t }) {
+  await openBooth();
+  await openTab(t('tabs.Setup'));
+  await pressButton(t('setup.import'));
+}
+
+module.exports = [
+  {
+    name: 'import',
+    query: { scenario: 'demo' },
+    async run(app) {
+      const { capture, fillField, getButton, language, pressButton, t } = app;
+      const rows = ROWS[language];
+      await openImport(app);
+      await capture('1-source');
+      await chooseFile(app, t('productImport.chooseFile'), { name: 'goods.csv', bytes: Buffer.from('name,price') });
+      await capture('2-not-workbook');
+
+      const bytes = await buildWorkbook(rows, ({ workbook }) =>
+        workbook.addWorksheet('2026').addRows(buildProductRows(2_000)),
+      );
+      await chooseFile(app, t('productImport.chooseFile'), { name: 'goods.xlsx', bytes });
+      await getButton(rows[3][3]).waitFor();
+      await capture('3-preview');
+      await pressButton(rows[3][3]);
+      await capture('4-owner');
+      await pressButton(t('productImport.addMember'));
+      await getButton(rows.at(-1)[0]).scrollIntoViewIfNeeded();
+      await capture('5-rows');
+      await pressButton('2026');
+      await capture('6-limit');
+
+      await pressButton(t('productImport.changeSource'));
+      await pressButton(t('productImport.modes.paste'));
+      await fillField(t('productImport.pastedRows'), `${rows[2][0]},7,000`);
+      await capture('7-paste');
+      await pressButton(t('productImport.preview'));
+      await capture('8-header-required');
+    },
+  },
+  {
+    name: 'import-extreme',
+    query: { scenario: 'extreme' },
+    async run(app) {
+      const createText = (length) => `${ROWS[app.language][0][0]} `.repeat(20).slice(0, length);
+      const bytes = await buildWorkbook([
+        [createText(40), 10_000_000, 99_999, createText(60), createText(20)],
+        [createText(30), createText(90)],
+      ]);
+      await openImport(app);
+      await chooseFile(app, app.t('productImport.chooseFile'), { name: `${createText(80)}.xlsx`, bytes });
+      await app.page.getByRole('checkbox').scrollIntoViewIfNeeded();
+      await app.capture('preview');
+    },
+  },
+];
