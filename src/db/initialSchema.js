@@ -77,6 +77,7 @@ CREATE TABLE sales (
   CHECK ((status = 'voided') = (voided_at IS NOT NULL))
 ) STRICT;
 CREATE INDEX sales_by_booth ON sales (booth_id, created_at, id, status, method, total);
+CREATE INDEX sales_by_method ON sales (booth_id, method, status, created_at, total);
 CREATE INDEX voided_sales_by_booth ON sales (booth_id, id) WHERE status = 'voided';
 
 CREATE TABLE sale_lines (
@@ -93,7 +94,7 @@ CREATE TABLE sale_lines (
 -- The trailing columns let Stats add up lines without reading the table.
 CREATE INDEX sale_lines_by_sale ON sale_lines (sale_id, position, product_id, qty, unit_price, discount);
 CREATE INDEX sale_lines_by_product ON sale_lines (product_id, qty, unit_price, discount);
-CREATE INDEX sale_lines_by_owner ON sale_lines (owner_member_id_snapshot);
+CREATE INDEX sale_lines_by_owner ON sale_lines (owner_member_id_snapshot, qty, unit_price, discount, sale_id);
 
 -- A cart's id becomes the id of its sale. The booth's current cart is the one without held_at.
 CREATE TABLE carts (

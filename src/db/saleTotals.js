@@ -21,16 +21,17 @@ export async function getSaleTotals(connection, { boothId, day = null }) {
 /** Lists `{ method, saleCount, revenue }` of completed sales for every payment method, used or not. */
 export async function listMethodTotals(connection, { boothId, day = null }) {
   const { startAt, endAt } = getDayRange(day);
-  const rows = await connection.getAll(
-    `SELECT method, COUNT(*) AS sale_count, SUM(total) AS revenue
-     FROM sales
-     WHERE booth_id = ? AND created_at >= ? AND created_at < ? AND status = 'completed'
-     GROUP BY method`,
-    [boothId, startAt, endAt],
-  );
-  return PAYMENT_METHODS.map(
-    (method) => rows.find((row) => row.method === method) ?? { method, saleCount: 0, revenue: 0 },
-  );
+  const methodTotals = [];
+  for (const method of PAYMENT_METHODS) {
+    const totals = await connection.getFirst(
+      `SELECT COUNT(*) AS sale_count, COALESCE(SUM(total), 0) AS revenue
+       FROM sales
+       WHERE booth_id = ? AND method = ? AND status = 'completed' AND created_at >= ? AND created_at < ?`,
+      [boothId, method, startAt, endAt],
+    );
+    methodTotals.push({ method, ...totals });
+  }
+  return methodTotals;
 }
 
 /**
