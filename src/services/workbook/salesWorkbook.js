@@ -1,6 +1,6 @@
 import { calculateRemainingStock } from '../../domain/stock';
 import { addSettlementSheet } from './settlementSheet';
-import { addSheet, appendBlankRow, appendTable, appendTotalRow, buildColumns } from './sheetTable';
+import { addSheet, appendTable, appendTotalRow, buildColumns } from './sheetTable';
 
 export const WORKBOOK_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
@@ -73,8 +73,6 @@ function addProductSheet(workbook, { totals, ownerNames, t }) {
   }));
 
   appendTable(sheet, { columns, records, hasFilter: true });
-  // The blank row keeps the total out of the range that the filter sorts.
-  appendBlankRow(sheet);
   appendTotalRow(sheet, {
     columns,
     record: { item: t('salesExport.total'), qty: totals.unitCount, revenue: totals.revenue },

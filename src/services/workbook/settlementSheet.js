@@ -32,7 +32,7 @@ function appendMemberShares(sheet, { report: { members, isEqualSplit, settlement
     total: undistributed,
   };
 
-  appendTable(sheet, { columns, records: [...memberRecords, undistributedRecord] });
+  appendTable(sheet, { columns, records: [...memberRecords, undistributedRecord], hasFilter: true });
   appendTotalRow(sheet, {
     columns,
     record: {

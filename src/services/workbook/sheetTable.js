@@ -82,15 +82,13 @@ export function appendTable(sheet, { columns, records, hasFilter = false }) {
       from: { row: headerRow.number, column: 1 },
       to: { row: headerRow.number + records.length, column: columns.length },
     };
+    // A blank row keeps whatever follows out of the range that the filter sorts.
+    appendBlankRow(sheet);
   }
 }
 
 export function appendTotalRow(sheet, { columns, record }) {
   appendRow(sheet, columns, record, buildStyles(columns, { font: BOLD_FONT, border: TOTAL_BORDER }));
-}
-
-export function appendBlankRow(sheet) {
-  sheet.addRow([]);
 }
 
 export function appendTitle(sheet, text) {
@@ -100,6 +98,10 @@ export function appendTitle(sheet, text) {
 
 export function appendNote(sheet, text) {
   sheet.addRow([text]).getCell(1).font = MUTED_FONT;
+}
+
+function appendBlankRow(sheet) {
+  sheet.addRow([]);
 }
 
 // exceljs serializes a style once per object, so all cells of a column share one.
