@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakePlanService } from '../../dev/fakePlanService';
 import { returnToForeground } from '../support/appState';
 import { advanceTime, getButton, pressButton } from '../support/interactions';
-import { renderApp, restartApp } from '../support/renderApp';
+import { renderApp, renderBoothHub, restartApp } from '../support/renderApp';
 import { listRows } from '../support/testDatabase';
 
 const PENDING_MESSAGE = 'The store has yet to confirm your payment. Tap Restore to check again.';
@@ -32,6 +32,15 @@ describe('on the free plan', () => {
     expect(getButton('Buy · ₩3,900 a month')).toBeEnabled();
   });
 
+  test('names a period of several months', async () => {
+    const getProduct = async () => ({ price: '₩9,900', periodUnit: 'month', periodCount: 3 });
+    await renderApp({ services: { plan: { ...createFakePlanService(), getProduct } } });
+
+    await pressButton('Free plan');
+
+    expect(getButton('Buy · ₩9,900 every 3 months')).toBeEnabled();
+  });
+
   test('loads the price when the app returns with a network', async () => {
     const { plan } = await renderPlanScreen({ forcedError: 'network' });
 
@@ -39,6 +48,16 @@ describe('on the free plan', () => {
     await returnToForeground();
 
     expect(getButton('Buy · ₩3,900 a month')).toBeEnabled();
+  });
+
+  test('names the export limit when a cut export led here', async () => {
+    const sales = Array.from({ length: 31 }, () => ({ lines: [{ productName: 'Sticker' }] }));
+    await renderBoothHub({ products: [{ name: 'Sticker' }], sales }, { tab: 'Records' });
+    await pressButton('Export');
+
+    await pressButton('Get all with Wanpan Pro');
+
+    expect(screen.getByText('The free plan exports the latest 30 sales.')).toBeOnTheScreen();
   });
 
   test('opens the terms with the limits of the app', async () => {

@@ -31,9 +31,6 @@ export default function PlanFooter({ actions, onDone }) {
 function PurchaseSection({ actions }) {
   const { t } = useTranslation();
   const product = usePlanProduct();
-  const label = product
-    ? t(`plan.buyPerPeriod.${product.periodUnit}`, { price: product.price, count: product.periodCount })
-    : t('plan.buy');
 
   return (
     <>
@@ -46,13 +43,19 @@ function PurchaseSection({ actions }) {
         </AppText>
       )}
       <ActionButton
-        label={label}
+        label={formatBuyLabel(t, product)}
         isBusy={actions.isPurchasing}
         disabled={actions.isRestoring}
         onPress={actions.startPurchase}
       />
     </>
   );
+}
+
+function formatBuyLabel(t, product) {
+  if (!product) return t('plan.buy');
+  const labelGroup = product.periodCount === 1 ? 'plan.buyPerUnit' : 'plan.buyPerSeveralUnits';
+  return t(`${labelGroup}.${product.periodUnit}`, product);
 }
 
 const styles = StyleSheet.create({

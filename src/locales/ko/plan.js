@@ -32,11 +32,17 @@ export default {
     renewalTerms: '스토어에서 해지할 때까지 자동으로 결제돼요.\n구독이 끝나도 데이터는 그대로 남아요.',
     links: { terms: '이용약관', privacy: '개인정보 처리방침' },
     buy: '구독하기',
-    buyPerPeriod: {
-      day: '구독하기 · {{count}}일마다 {{price}}',
-      week: '구독하기 · {{count}}주마다 {{price}}',
-      month: '구독하기 · {{count}}개월마다 {{price}}',
-      year: '구독하기 · {{count}}년마다 {{price}}',
+    buyPerUnit: {
+      day: '구독하기 · 하루 {{price}}',
+      week: '구독하기 · 주 {{price}}',
+      month: '구독하기 · 월 {{price}}',
+      year: '구독하기 · 연 {{price}}',
+    },
+    buyPerSeveralUnits: {
+      day: '구독하기 · {{periodCount}}일마다 {{price}}',
+      week: '구독하기 · {{periodCount}}주마다 {{price}}',
+      month: '구독하기 · {{periodCount}}개월마다 {{price}}',
+      year: '구독하기 · {{periodCount}}년마다 {{price}}',
     },
     priceLoading: '가격을 불러오는 중…',
     priceUnavailable: '가격은 결제 전에 스토어에서 확인할 수 있어요.',
