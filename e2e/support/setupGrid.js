@@ -1,14 +1,20 @@
 // Sortable.Grid starts a drag after a 200 ms hold.
 const DRAG_HOLD_MS = 700;
 const DRAG_STEP_COUNT = 12;
+// The empty cart bar is the only other control named by a text and an amount.
+const TILE_NAME = /^(?!Tap an item)[^,]+, ₩[\d,]+/;
 
 /** Locates the visible tiles of Setup or POS, in grid order. */
 function getTiles(page) {
-  return page.getByRole('button', { name: /^[^,]+, ₩[\d,]+/ });
+  return page.getByRole('button', { name: TILE_NAME });
 }
 
 function getTile(page, index) {
   return getTiles(page).nth(index);
+}
+
+function listTileNames(page) {
+  return getTiles(page).evaluateAll((tiles) => tiles.map((tile) => tile.ariaLabel.split(',')[0]));
 }
 
 async function getCenter(locator) {
@@ -45,10 +51,4 @@ async function dragByTouch(page, source, target) {
   await sendTouch('touchEnd', []);
 }
 
-/** Presses the button `name` and answers the file chooser that it opens with `file`. */
-async function chooseFile(app, name, file) {
-  const [fileChooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.pressButton(name)]);
-  await fileChooser.setFiles(file);
-}
-
-module.exports = { chooseFile, dragByTouch, getTile, getTiles, startMouseDrag };
+module.exports = { dragByTouch, getTile, listTileNames, startMouseDrag };

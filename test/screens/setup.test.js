@@ -5,7 +5,7 @@ import { renderApp, renderBoothHub, TABLET_VIEWPORT } from '../support/renderApp
 import { dropTile, listTileNames, performTileAction } from '../support/setupGrid';
 
 const PRODUCTS = [{ name: 'Sticker' }, { name: 'Keyring' }, { name: 'Zine' }];
-const MOVE_BY_TAPPING = /or move by tapping/;
+const MOVE_BY_TAPPING = /or move by taps/;
 
 function renderSetup(products = PRODUCTS, options = {}) {
   return renderBoothHub({ products }, { tab: 'Setup', ...options });
@@ -208,7 +208,7 @@ describe('read-only booth', () => {
   test('offers no way to add, import or move items', async () => {
     await renderReadOnlySetup();
 
-    expect(screen.queryByText(/Add item|Import|move by tapping/)).toBeNull();
+    expect(screen.queryByText(/Add item|Import|move by taps/)).toBeNull();
     expect(listActionNames('Keyring')).toEqual(['activate']);
   });
 

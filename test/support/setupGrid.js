@@ -2,7 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { flushUpdates, getButton } from './interactions';
 
-const TILE_NAME = /^([^,]+), ₩[\d,]+/;
+// The empty cart bar is the only other control named by a text and an amount.
+const TILE_NAME = /^(?!Tap an item)([^,]+), ₩[\d,]+/;
 
 /** Lists the names on the visible tiles of Setup or POS, in grid order. */
 export function listTileNames() {

@@ -1,3 +1,5 @@
+const QRCode = require('qrcode');
+
 const { getTile, startMouseDrag } = require('../../support/setupGrid');
 
 async function openSetup(app) {
@@ -52,6 +54,7 @@ async function captureEditor(app) {
   await app.pressButton(app.t('productEditor.saveAndDuplicate'));
   await app.capture('owner-change');
   await app.pressButton(app.t('ownerChange.keep'));
+  await app.getButton(app.t('productEditor.saveAndAddAnother')).waitFor();
   await app.capture('copy');
 }
 
@@ -86,6 +89,21 @@ async function captureReadOnlyBooth(app) {
   await app.capture('editor');
 }
 
+async function captureTransferForm(app) {
+  await app.pressButton(app.t('boothMenu.open', { name: '' }).trim());
+  await app.pressButton(app.t('boothMenu.transfer'));
+  await app.capture('form');
+}
+
+async function captureTransferQr(app) {
+  await captureTransferForm(app);
+  const buffer = await QRCode.toBuffer('https://pay.example.com/moonlight-cats', { width: 600 });
+  await app.pressButton(app.t('transferDetails.addQr'));
+  await app.chooseFile(app.t('photo.library'), { name: 'qr.png', mimeType: 'image/png', buffer });
+  await app.getButton(app.t('transferDetails.changeQr')).scrollIntoViewIfNeeded();
+  await app.capture('qr');
+}
+
 module.exports = [
   { name: 'setup-empty', query: { scenario: 'blank' }, run: captureEmptyBooth },
   { name: 'setup-grid', query: { scenario: 'demo' }, run: captureArranging },
@@ -93,4 +111,7 @@ module.exports = [
   { name: 'setup-pages', query: { scenario: 'usual' }, run: capturePages },
   { name: 'setup-extreme', query: { scenario: 'extreme' }, run: captureExtremeValues },
   { name: 'setup-read-only', query: { scenario: 'twoBooths' }, run: captureReadOnlyBooth },
+  { name: 'setup-transfer-blank', query: { scenario: 'blank' }, run: captureTransferForm },
+  { name: 'setup-transfer-demo', query: { scenario: 'demo' }, run: captureTransferQr },
+  { name: 'setup-transfer-extreme', query: { scenario: 'extreme' }, run: captureTransferForm },
 ];

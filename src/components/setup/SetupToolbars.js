@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     minHeight: TOOLBAR_HEIGHT,
     paddingHorizontal: space.page,
+    paddingVertical: space.xs,
   },
   text: { flex: 1, justifyContent: 'center' },
   instruction: {

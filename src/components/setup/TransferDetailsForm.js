@@ -65,6 +65,7 @@ export default function TransferDetailsForm({ booth }) {
       maxLength: MAX_ACCOUNT_FIELD_LENGTH,
       readOnly: isReadOnly,
       autoCorrect: false,
+      hasCounter: false,
       ...(nextFieldName && {
         enterKeyHint: 'next',
         submitBehavior: 'submit',

@@ -8,7 +8,7 @@ export default {
     readOnlyEmptyTitle: 'No items',
     readOnlyEmptyMessage: 'Items cannot be added while this booth is read-only.',
     dragHint: 'Hold and drag to arrange',
-    moveByTapping: 'or move by tapping',
+    moveByTapping: 'or move by taps',
     chooseItem: 'Tap the item to move',
     chooseDestination: 'Tap where it should go',
     selected: 'Selected',

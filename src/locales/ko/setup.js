@@ -51,7 +51,7 @@ export default {
     nameRequired: '이름을 입력해 주세요.',
     price: '가격',
     priceRequired: '가격을 입력해 주세요. 무료 나눔은 0원이에요.',
-    initialStock: '준비한 재고',
+    initialStock: '시작 재고',
     soldQty: '{{soldQty, integer}}개 판매',
     color: '색상',
     owner: '굿즈 주인',
@@ -117,7 +117,7 @@ export default {
   },
   transferDetails: {
     title: '입금 계좌 정보',
-    message: '손님이 계좌이체로 결제할 때 화면에 크게 보여 줘요.',
+    message: '계좌이체로 결제할 때 크게 보여 줘요.',
     bankName: '은행',
     accountNumber: '계좌번호',
     accountHolder: '예금주',
