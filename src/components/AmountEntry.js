@@ -9,12 +9,12 @@ import PressableArea from './PressableArea';
 import { sharedStyles } from './sharedStyles';
 
 /** A list row of a `picture` element, two lines of text and an amount. With `onPress` it is a button with a chevron. */
-export default function AmountEntry({ picture, label, description, amount, amountColor, onPress }) {
+export default function AmountEntry({ picture, label, description, amount, amountColor, minLabelWidth = 64, onPress }) {
   const content = (
     <>
       {picture}
       <View style={sharedStyles.fill}>
-        <AmountLine amount={amount} color={amountColor} minLabelWidth={64}>
+        <AmountLine amount={amount} color={amountColor} minLabelWidth={minLabelWidth}>
           <View style={sharedStyles.fill}>
             <AppText weight="semibold">{label}</AppText>
             <AppText variant="small" color={palette.muted}>

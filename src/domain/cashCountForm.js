@@ -1,5 +1,5 @@
 import { MAX_CASH_COUNT } from '../constants/limits';
-import { formatInteger } from '../utils/money';
+import { groupDigits } from '../utils/money';
 import { FACE_VALUES_BY_KIND, MAX_DENOMINATION_COUNT, sumDenominations } from './cashCount';
 import { parseWholeNumber } from './wholeNumber';
 
@@ -14,7 +14,7 @@ export function getCountFieldName(faceValue) {
 export function buildCashCountFormValues({ countedTotal, denominationCounts }) {
   const countEntries = FACE_VALUES.map((faceValue) => [
     getCountFieldName(faceValue),
-    formatOptionalInteger(denominationCounts?.[faceValue] ?? null),
+    formatOptionalInteger(denominationCounts?.[faceValue]),
   ]);
   return {
     mode: denominationCounts ? 'denominations' : 'total',
@@ -40,5 +40,5 @@ export function parseCashCountFormValues(values) {
 }
 
 function formatOptionalInteger(value) {
-  return value === null ? '' : formatInteger(value);
+  return groupDigits(String(value ?? ''));
 }

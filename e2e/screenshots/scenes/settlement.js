@@ -106,15 +106,13 @@ module.exports = [
     },
   },
   {
-    name: 'settlement-large',
-    query: { scenario: 'large' },
+    name: 'settlement-usual',
+    query: { scenario: 'usual' },
     async run(app) {
       await app.openBooth();
       await openSettlement(app);
       await app.capture('1-panel');
       await captureSheet(app, 'Member 1', '2-member');
-      await app.page.getByRole('listitem').nth(4).scrollIntoViewIfNeeded();
-      await app.capture('3-payouts');
     },
   },
   {

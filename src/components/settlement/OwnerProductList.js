@@ -26,6 +26,7 @@ export default function OwnerProductList({ boothId, ownerMemberId, emptyMessage 
                 label={product.name}
                 description={t('common.unitCount', { count: product.qty })}
                 amount={product.revenue}
+                minLabelWidth={128}
               />
             )}
             ListEmptyComponent={

@@ -44,27 +44,31 @@ function PayoutRow({ payer, payee, amount }) {
   return (
     <View accessible role="listitem" aria-label={label}>
       <AmountLine amount={amount} color={palette.rose} minLabelWidth="auto">
-        <PayoutParty member={payer} />
-        <AppIcon name="arrow-forward" size={16} color={palette.muted} />
-        <PayoutParty member={payee} />
+        <View style={styles.parties}>
+          <PayoutParty member={payer} />
+          <PayoutParty member={payee} isPayee />
+        </View>
       </AmountLine>
     </View>
   );
 }
 
-function PayoutParty({ member }) {
+function PayoutParty({ member, isPayee = false }) {
   return (
-    <>
+    <View style={styles.party}>
+      {isPayee && <AppIcon name="arrow-forward" size={16} color={palette.muted} />}
       <MemberAvatar member={member} size={26} />
       <AppText weight="semibold" style={styles.text}>
         {member.name}
       </AppText>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   list: { gap: space.md },
   emptyRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  parties: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space.xs + 2 },
+  party: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
   text: { flexShrink: 1 },
 });

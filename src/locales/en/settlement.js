@@ -48,7 +48,7 @@ export default {
     splitNote: 'Each expense is split like the shared pool. Whoever paid it covers what is left after rounding down.',
     paidByMember: 'Paid by {{name}}',
     emptyTitle: 'No expenses yet',
-    emptyMessage: 'Add shared costs such as the booth fee. Whoever paid gets the others’ shares back.',
+    emptyMessage: 'Add shared costs such as the booth fee, and everyone pays their share.',
     emptyReadOnlyMessage: 'No shared costs were recorded for this booth.',
     noMembersTitle: 'Add members first',
     noMembersMessage: 'Each expense records who paid it. If you sell alone, add just yourself.',
