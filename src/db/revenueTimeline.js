@@ -10,7 +10,6 @@ const BUCKET_COUNT = 200;
  *   periods    `{ startAt, endAt }` for each day with a completed sale of any product, oldest first
  *   points     `{ timestamp, revenue }`, the exact revenue up to and including the sale at `timestamp`
  *   saleCount  the number of sales behind `points`
- *   productId  as given
  *
  * Sales that are close in time share a point, so the number of points does not grow with the number of sales.
  */
@@ -29,7 +28,7 @@ export async function getRevenueTimeline(connection, { boothId, day = null, prod
     revenue += bucket.revenue;
     points.push({ timestamp: bucket.lastSaleAt, revenue });
   }
-  return { periods, points, saleCount, productId };
+  return { periods, points, saleCount };
 }
 
 async function listSellingPeriods(connection, boothId, { startAt, endAt }) {

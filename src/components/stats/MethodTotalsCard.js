@@ -3,14 +3,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { PAYMENT_METHOD_APPEARANCE } from '../../constants/paymentMethods';
 import { palette, space, tones } from '../../constants/theme';
+import { useViewport } from '../../context/ViewportContext';
 import AppIcon from '../AppIcon';
 import AppText from '../AppText';
 import MoneyText from '../MoneyText';
 import SurfaceCard from '../SurfaceCard';
 
+// A narrower screen fits three seven-digit amounts only in a smaller font.
+const FULL_SIZE_MIN_WIDTH = 375;
+
 /** One column per payment method. The columns wrap when their amounts do not fit side by side. */
 export default function MethodTotalsCard({ methodTotals }) {
   const { t } = useTranslation();
+  const amountVariant = useViewport().width < FULL_SIZE_MIN_WIDTH ? 'label' : 'body';
 
   return (
     <SurfaceCard role="list" style={styles.card}>
@@ -21,7 +26,11 @@ export default function MethodTotalsCard({ methodTotals }) {
             <AppText variant="caption" weight="semibold" color={tones[tone].color}>
               {t(`methods.${method}`)}
             </AppText>
-            <MoneyText amount={revenue} color={saleCount === 0 ? palette.muted : palette.text} />
+            <MoneyText
+              amount={revenue}
+              variant={amountVariant}
+              color={saleCount === 0 ? palette.muted : palette.text}
+            />
             <View style={styles.saleCount}>
               <AppIcon name={icon} size={14} color={palette.muted} />
               <AppText variant="caption" color={palette.muted}>

@@ -12,7 +12,7 @@ import ProductBarRow, { BAR_CENTER_Y, BAR_LEFT, ROW_HEIGHT } from './ProductBarR
 export const ROWS_PER_BLOCK = 16;
 
 const DIVIDER_HEIGHT = 1;
-const ROW_PITCH = ROW_HEIGHT + DIVIDER_HEIGHT;
+export const ROW_PITCH = ROW_HEIGHT + DIVIDER_HEIGHT;
 const BAR_HEIGHT = 8;
 // The space to the right of a bar, for the row's quantity.
 const QTY_COLUMN_WIDTH = 76;

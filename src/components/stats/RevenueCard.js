@@ -4,15 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { palette, radii, sizes, space } from '../../constants/theme';
 import { useViewport } from '../../context/ViewportContext';
-import { getRevenueTimeline } from '../../db/revenueTimeline';
 import { useCardContentWidth } from '../../hooks/useCardContentWidth';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
-import ActionButton from '../ActionButton';
 import AppIcon from '../AppIcon';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
-import LoadingState from '../LoadingState';
 import MoneyText from '../MoneyText';
 import SurfaceCard from '../SurfaceCard';
 import RevenueChart from './RevenueChart';
@@ -21,16 +17,15 @@ const MIN_PLOTTED_SALE_COUNT = 2;
 const CHART_HEIGHTS = { phone: 152, tablet: 240 };
 
 /**
- * The revenue and its cumulative line, for the booth's `totals` or for `product` alone when it is not null.
+ * The revenue and its cumulative line, for the whole booth or for `stats.plottedProduct` alone.
  * While a finger is on the line, the figures above it read out the nearest point.
  */
-export default function RevenueCard({ boothId, day, totals, product, onClearProduct }) {
+export default function RevenueCard({ stats, onClearProduct }) {
+  const { totals, timeline, plottedProduct: product } = stats;
   const { t } = useTranslation();
   const formatDateAs = useDateFormatter();
   const width = useCardContentWidth();
   const height = useViewport().isTablet ? CHART_HEIGHTS.tablet : CHART_HEIGHTS.phone;
-  const productId = product?.id ?? null;
-  const { data: timeline, error, reload } = useDatabaseQuery(getRevenueTimeline, { boothId, day, productId });
   const [cursorPoint, setCursorPoint] = useState(null);
 
   function describeAmount() {
@@ -38,31 +33,6 @@ export default function RevenueCard({ boothId, day, totals, product, onClearProd
     if (product) return `${product.name} · ${t('common.unitCount', { count: product.qty })}`;
     const saleCountText = t('common.saleCount', { count: totals.saleCount });
     return `${t('stats.revenue')} · ${saleCountText} · ${t('common.unitCount', { count: totals.unitCount })}`;
-  }
-
-  function renderChart() {
-    if (error) {
-      return (
-        <ChartMessage icon="alert-circle-outline" message={t('stats.chart.loadError')} height={height}>
-          <ActionButton variant="text" label={t('common.retry')} onPress={reload} />
-        </ChartMessage>
-      );
-    }
-    if (timeline?.productId !== productId) return <LoadingState />;
-    if (timeline.saleCount < MIN_PLOTTED_SALE_COUNT) {
-      const message = t(product ? 'stats.chart.tooFewProductSales' : 'stats.chart.tooFewSales');
-      return <ChartMessage icon="analytics-outline" message={message} height={height} />;
-    }
-    return (
-      <RevenueChart
-        timeline={timeline}
-        color={product?.color ?? palette.rose}
-        width={width}
-        height={height}
-        cursorPoint={cursorPoint}
-        onCursorChange={setCursorPoint}
-      />
-    );
   }
 
   return (
@@ -94,20 +64,24 @@ export default function RevenueCard({ boothId, day, totals, product, onClearProd
           />
         )}
       </View>
-      <View style={{ minHeight: height }}>{renderChart()}</View>
+      {timeline.saleCount >= MIN_PLOTTED_SALE_COUNT ? (
+        <RevenueChart
+          timeline={timeline}
+          color={product?.color ?? palette.rose}
+          width={width}
+          height={height}
+          cursorPoint={cursorPoint}
+          onCursorChange={setCursorPoint}
+        />
+      ) : (
+        <View style={[styles.message, { minHeight: height }]}>
+          <AppIcon name="analytics-outline" size={32} color={palette.controlOutline} />
+          <AppText variant="small" color={palette.secondary} isCentered>
+            {t(product ? 'stats.chart.tooFewProductSales' : 'stats.chart.tooFewSales')}
+          </AppText>
+        </View>
+      )}
     </SurfaceCard>
-  );
-}
-
-function ChartMessage({ icon, message, height, children }) {
-  return (
-    <View style={[styles.message, { minHeight: height }]}>
-      <AppIcon name={icon} size={32} color={palette.controlOutline} />
-      <AppText variant="small" color={palette.secondary} isCentered>
-        {message}
-      </AppText>
-      {children}
-    </View>
   );
 }
 

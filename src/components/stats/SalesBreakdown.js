@@ -5,7 +5,7 @@ import { space } from '../../constants/theme';
 import { splitIntoChunks } from '../../utils/collections';
 import { sharedStyles } from '../sharedStyles';
 import MethodTotalsCard from './MethodTotalsCard';
-import ProductBarBlock, { ROWS_PER_BLOCK } from './ProductBarBlock';
+import ProductBarBlock, { ROW_PITCH, ROWS_PER_BLOCK } from './ProductBarBlock';
 import ProductBarHeader from './ProductBarHeader';
 import RevenueCard from './RevenueCard';
 import SelectionPresetChips from './SelectionPresetChips';
@@ -14,34 +14,36 @@ import SelectionSumBar from './SelectionSumBar';
 // In viewport heights. It bounds the number of mounted canvases.
 const LIST_WINDOW_SIZE = 5;
 
-/** Shows `totals`, a result of `getSaleTotals`. A tap on a product plots it or, in Sum selected mode, checks it. */
-export default function SalesBreakdown({ booth, day, totals }) {
-  const { methodTotals, productTotals } = totals;
+/** Shows a result of `getSalesStats`. A tap on a product plots it or, in Sum selected mode, checks it. */
+export default function SalesBreakdown({ stats, members, onPlotProduct }) {
+  const { methodTotals, productTotals } = stats.totals;
   const listRef = useRef(null);
   const summaryHeightRef = useRef(0);
-  const [plottedProductId, setPlottedProductId] = useState(null);
+  const [headerHeight, setHeaderHeight] = useState(0);
   // Null outside Sum selected mode.
   const [checkedIds, setCheckedIds] = useState(null);
 
   const isSumMode = checkedIds !== null;
-  const plottedProduct = productTotals.find((product) => product.id === plottedProductId) ?? null;
   const blocks = useMemo(() => splitIntoChunks(productTotals, ROWS_PER_BLOCK), [productTotals]);
 
   useEffect(() => {
     if (isSumMode) listRef.current.scrollToOffset({ offset: summaryHeightRef.current });
   }, [isSumMode]);
 
-  const plotProduct = useCallback((productId, isPlotted) => {
-    setPlottedProductId(isPlotted ? productId : null);
-    if (isPlotted) listRef.current.scrollToOffset({ offset: 0 });
-  }, []);
+  const plotProduct = useCallback(
+    (productId, isPlotted) => {
+      onPlotProduct(isPlotted ? productId : null);
+      if (isPlotted) listRef.current.scrollToOffset({ offset: 0 });
+    },
+    [onPlotProduct],
+  );
 
   const checkProduct = useCallback((productId, isChecked) => {
     setCheckedIds((ids) => new Set(isChecked ? [...ids, productId] : [...ids].filter((id) => id !== productId)));
   }, []);
 
   function toggleSumMode() {
-    setPlottedProductId(null);
+    onPlotProduct(null);
     setCheckedIds(isSumMode ? null : new Set());
   }
 
@@ -49,30 +51,32 @@ export default function SalesBreakdown({ booth, day, totals }) {
     summaryHeightRef.current = event.nativeEvent.layout.height;
   }
 
+  function getBlockLayout(_blocks, index) {
+    return {
+      index,
+      offset: headerHeight + index * ROWS_PER_BLOCK * ROW_PITCH,
+      length: blocks[index].length * ROW_PITCH,
+    };
+  }
+
   const header = (
-    <>
+    <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
       <View onLayout={storeSummaryHeight} style={styles.summary}>
-        <RevenueCard
-          boothId={booth.id}
-          day={day}
-          totals={totals}
-          product={plottedProduct}
-          onClearProduct={() => setPlottedProductId(null)}
-        />
+        <RevenueCard stats={stats} onClearProduct={() => onPlotProduct(null)} />
         <MethodTotalsCard methodTotals={methodTotals} />
       </View>
       <ProductBarHeader isSumMode={isSumMode} onToggleSumMode={toggleSumMode} />
       {isSumMode && (
         <View style={styles.presets}>
           <SelectionPresetChips
-            members={booth.members}
+            members={members}
             products={productTotals}
             checkedIds={checkedIds}
             onChange={setCheckedIds}
           />
         </View>
       )}
-    </>
+    </View>
   );
 
   return (
@@ -81,6 +85,7 @@ export default function SalesBreakdown({ booth, day, totals }) {
         ref={listRef}
         data={blocks}
         keyExtractor={(_block, index) => String(index)}
+        getItemLayout={getBlockLayout}
         initialNumToRender={1}
         maxToRenderPerBatch={1}
         windowSize={LIST_WINDOW_SIZE}
@@ -93,7 +98,7 @@ export default function SalesBreakdown({ booth, day, totals }) {
             isFirst={index === 0}
             isLast={index === blocks.length - 1}
             isSumMode={isSumMode}
-            selectedIds={checkedIds ?? new Set([plottedProductId])}
+            selectedIds={checkedIds ?? new Set([stats.plottedProduct?.id])}
             onSelectChange={isSumMode ? checkProduct : plotProduct}
           />
         )}

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentBooth } from '../../context/BoothContext';
-import { getSaleTotals } from '../../db/saleTotals';
+import { getSalesStats } from '../../db/salesStats';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import ActionButton from '../ActionButton';
 import EmptyState from '../EmptyState';
@@ -12,17 +13,17 @@ import SalesBreakdown from './SalesBreakdown';
 /** The Sales segment of Stats, for `day` or, when it is null, for the whole booth. */
 export default function SalesPanel({ day, onClearDay }) {
   const booth = useCurrentBooth();
-  const totalsQuery = useDatabaseQuery(getSaleTotals, { boothId: booth.id, day });
+  const [productId, setProductId] = useState(null);
+  const statsQuery = useDatabaseQuery(getSalesStats, { boothId: booth.id, day, productId });
 
   return (
-    <QueryContent query={totalsQuery}>
-      {(totals) => {
-        if (totals.saleCount > 0) return <SalesBreakdown booth={booth} day={day} totals={totals} />;
-        return day === null ? (
-          <EmptyBooth canSell={booth.readOnlyReason === null} />
-        ) : (
-          <EmptyDay onClearDay={onClearDay} />
-        );
+    <QueryContent query={statsQuery}>
+      {(stats) => {
+        if (stats.totals.saleCount > 0) {
+          return <SalesBreakdown stats={stats} members={booth.members} onPlotProduct={setProductId} />;
+        }
+        if (day !== null) return <EmptyDay onClearDay={onClearDay} />;
+        return <EmptyBooth canSell={booth.readOnlyReason === null} />;
       }}
     </QueryContent>
   );

@@ -12,7 +12,6 @@ export default {
       showAll: 'Show all items',
       tooFewSales: 'The graph appears after the second sale.',
       tooFewProductSales: 'The graph appears after the second sale of this item.',
-      loadError: 'Could not load the graph.',
     },
     sum: {
       toggle: 'Sum selected',

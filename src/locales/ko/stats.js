@@ -12,7 +12,6 @@ export default {
       showAll: '전체 굿즈 보기',
       tooFewSales: '판매가 2건 이상이면 그래프가 나와요.',
       tooFewProductSales: '이 굿즈의 판매가 2건 이상이면 그래프가 나와요.',
-      loadError: '그래프를 불러오지 못했어요.',
     },
     sum: {
       toggle: '선택 합계',
