@@ -32,6 +32,17 @@ module.exports = [
     },
   },
   {
+    name: 'plan-export',
+    query: { scenario: 'demo' },
+    async run(app) {
+      await app.openBooth();
+      await app.openTab(app.t('tabs.Records'));
+      await app.pressButton(app.t('salesExport.action'));
+      await app.pressButton(app.t('salesExport.freeLimit.viewPlan'));
+      await app.capture('limit');
+    },
+  },
+  {
     name: 'plan-slow',
     query: { planLatency: 60_000 },
     async run(app) {
