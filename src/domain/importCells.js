@@ -10,7 +10,8 @@ const FORMULA_ERROR = /^#(N\/A|NAME\?|[A-Z/0]+!)$/;
 const FREE_PRICE = /^(free|무료 ?(배포|나눔)?)$/i;
 // Three zeros are left alone, because the point of 3.000 could separate thousands.
 const ZERO_DECIMALS = /\.00?(?=\D*$)/;
-const STOCK_UNIT = /(\d) ?(장|권|부|매|세트|sets?)$/i;
+const COUNT_UNIT = /(\d) ?(개|장|권|부|매|세트|pcs|ea|sets?)$/i;
+const CURRENCY_UNIT = /[₩￦\\원]|won|krw/i;
 
 /** Converts a string, a number or null to normalized text with single spaces. A lone dash or a rule is blank. */
 export function toCellText(value) {
@@ -24,8 +25,8 @@ export function toCellText(value) {
 export function parseProductCells(cells, columns) {
   const fieldTexts = IMPORT_FIELDS.map((field) => cells[columns[field]] ?? '');
   const [name, priceText, stockText, ownerName, category] = fieldTexts;
-  const price = parseWholeNumber(priceText.replace(FREE_PRICE, '0').replace(ZERO_DECIMALS, ''), MAX_PRICE);
-  const stock = parseWholeNumber(stockText.replace(STOCK_UNIT, '$1').replace(ZERO_DECIMALS, ''), MAX_STOCK);
+  const price = parsePrice(priceText);
+  const stock = parseStock(stockText);
   const formulaError = fieldTexts.find((text) => FORMULA_ERROR.test(text));
 
   if (formulaError) return { errorCode: 'formula_error', cellText: formulaError };
@@ -57,4 +58,15 @@ export function hasSplitNumber(cells, columns) {
     const isImplausiblePrice = index === columns.price && /^\D*[1-9]\d?$/.test(head) && /^\d{3}\D*$/.test(tail);
     return isZeroPadded || isImplausiblePrice;
   });
+}
+
+// `parseWholeNumber` accepts any unit, but here the other field's unit means that two columns are swapped.
+function parsePrice(text) {
+  if (COUNT_UNIT.test(text) || text.endsWith('%')) return { errorCode: 'not_whole_number' };
+  return parseWholeNumber(text.replace(FREE_PRICE, '0').replace(ZERO_DECIMALS, ''), MAX_PRICE);
+}
+
+function parseStock(text) {
+  if (CURRENCY_UNIT.test(text) || text.endsWith('%')) return { errorCode: 'not_whole_number' };
+  return parseWholeNumber(text.replace(COUNT_UNIT, '$1').replace(ZERO_DECIMALS, ''), MAX_STOCK);
 }

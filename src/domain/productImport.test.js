@@ -63,6 +63,10 @@ describe('layouts', () => {
     expect(parseProductRows([['No.', ...HEADER], [1, ...STICKER_ROW], [2]]).errors).toEqual([]);
   });
 
+  test('skips a separator row', () => {
+    expect(parseRow(['---', '---']).errors).toEqual([]);
+  });
+
   test('does not take a product named like a header for one', () => {
     expect(parseProductRows([['Goods', 3_000]]).products).toMatchObject([{ name: 'Goods' }]);
   });
@@ -116,8 +120,11 @@ describe('bad rows', () => {
     ['price_not_whole_number', ['Zine', '3.000']],
     ['price_not_whole_number', ['Zine', 0.3]],
     ['price_not_whole_number', ['Zine', -1]],
+    ['price_not_whole_number', ['Zine', '50개']],
+    ['price_not_whole_number', ['Zine', '10%']],
     ['price_too_large', ['Zine', 10_000_001]],
     ['stock_not_whole_number', ['Zine', 3_000, 'a few']],
+    ['stock_not_whole_number', ['Zine', 50, '3,000원']],
     ['stock_too_large', ['Zine', 3_000, 100_000]],
     ['category_too_long', ['Zine', 3_000, null, null, 'c'.repeat(21)]],
     ['formula_error', ['#REF!', 3_000]],
