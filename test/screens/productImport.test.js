@@ -57,6 +57,18 @@ describe('from a file', () => {
     expect(await listRows(database, 'products')).toHaveLength(150);
   });
 
+  test('a second import also lands on the POS', async () => {
+    const { services } = await previewPastedText('Pin\t500');
+    await pressButton('Add 1 item');
+    await openTab('Setup');
+    await pressButton('Import');
+    await chooseFile(services, workbookFile);
+
+    await pressButton('Add 150 items');
+
+    expect(screen.getByRole('tab', { name: 'POS' })).toBeSelected();
+  });
+
   test('previews another sheet', async () => {
     const { services } = await openImport();
     await chooseFile(services, workbookFile);
@@ -115,7 +127,7 @@ describe('the preview', () => {
     await previewPastedText('Name\tPrice\n\nPin\tsoon');
 
     expect(screen.getByText('Row 3')).toBeVisible();
-    expect(screen.getByText('The price “soon” must be a whole number, such as 3,000.')).toBeVisible();
+    expect(screen.getByText('The price “soon” must be in whole won, such as 3,000.')).toBeVisible();
   });
 
   test('says that comma-separated rows need a header', async () => {
@@ -166,7 +178,7 @@ describe('the preview', () => {
   test('keeps the pasted text for a correction', async () => {
     await previewPastedText('Pin\tsoon');
 
-    await pressButton('Change');
+    await pressButton('Go back and fix');
 
     expect(screen.getByLabelText('Pasted rows')).toHaveDisplayValue('Pin\tsoon');
   });

@@ -29,7 +29,8 @@ export default function ImportPreviewStep({
   const { selectedRows, blocker, remainingCapacity } = plan;
   const [saveRows, isSaving] = useAsyncAction(() => onSave(selectedRows));
 
-  const footer = (
+  const fixFooter = <ActionButton label={t('productImport.fixSource')} onPress={onSourceChange} />;
+  const saveFooter = (
     <>
       {blocker && (
         <NoticeBanner
@@ -58,7 +59,7 @@ export default function ImportPreviewStep({
           onPress={onSourceChange}
         />
       }
-      footer={footer}
+      footer={sheet.products.length > 0 ? saveFooter : fixFooter}
     >
       {sheetNames.length > 1 && (
         <View role="radiogroup" aria-label={t('productImport.sheets')} style={sharedStyles.centeredColumn}>

@@ -14,9 +14,11 @@ const MAX_LISTED_COUNT = 8;
 export default function ImportSummaryCard({ sheet, selectedCount }) {
   const { t } = useTranslation();
   const { products, errors, hasHeader, ignoredHeaders, ignoredRowNumbers } = sheet;
-  const skippedCount = products.length + errors.length - selectedCount;
+  const hasProducts = products.length > 0;
+  // Without products, one error may stand for the whole table, so rows are not counted.
+  const skippedCount = hasProducts ? products.length + errors.length - selectedCount : 0;
   const notes = [
-    !hasHeader && products.length > 0 && t('productImport.readByPosition'),
+    !hasHeader && hasProducts && t('productImport.readByPosition'),
     ignoredHeaders.length > 0 && t('productImport.ignoredHeaders', { headers: joinFirstValues(ignoredHeaders) }),
     ignoredRowNumbers.length > 0 &&
       t('productImport.ignoredRows', {
@@ -35,7 +37,7 @@ export default function ImportSummaryCard({ sheet, selectedCount }) {
         />
         <View style={sharedStyles.fill}>
           <AppText role="heading" variant="title">
-            {t('productImport.selectedCount', { count: selectedCount })}
+            {hasProducts ? t('productImport.selectedCount', { count: selectedCount }) : t('productImport.nothingRead')}
           </AppText>
           <AppText variant="small" color={skippedCount > 0 ? palette.warning : palette.secondary}>
             {skippedCount > 0
