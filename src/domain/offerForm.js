@@ -3,6 +3,7 @@ import { formatInteger } from '../utils/money';
 import { normalizeText } from '../utils/text';
 import { parseWholeNumber } from './wholeNumber';
 
+export const MIN_PRODUCT_COUNTS = { multi_buy: 1, bundle: 2 };
 export const MIN_TIER_QTY = 2;
 export const BLANK_TIER_VALUES = { qty: '', price: '' };
 

@@ -1,8 +1,6 @@
 import { sumBy } from '../utils/collections';
 import { priceCart } from './pricing';
 
-export const MIN_PRODUCT_COUNTS = { multi_buy: 1, bundle: 2 };
-
 /**
  * Returns `{ minSaving, maxSaving }` of one set of `tier`, filled with the cheapest or the most expensive of `products`.
  * Both are 0 when single units and `otherTiers` already cost no more, because `priceCart` then never needs the tier.
@@ -23,10 +21,8 @@ export function calculateBundleSavings(price, products) {
   return { minSaving: saving, maxSaving: saving };
 }
 
-/** Returns 'too_few_products', 'hidden_product', 'no_saving' or null. Editing `products` can cause each of them. */
+/** Returns 'hidden_product', 'no_saving' or null. A later edit of the offer's `products` can cause either. */
 export function findOfferProblem({ kind, price, tiers }, products) {
-  if (products.length < MIN_PRODUCT_COUNTS[kind]) return 'too_few_products';
-
   const activeProducts = products.filter((product) => product.active);
   const requiredActiveCount = kind === 'bundle' ? products.length : 1;
   if (activeProducts.length < requiredActiveCount) return 'hidden_product';

@@ -46,8 +46,8 @@ describe('the list', () => {
   test('explains both kinds while it is empty', async () => {
     await openOfferList();
 
-    expect(screen.getByText('Any 3 stickers for ₩5,000')).toBeVisible();
-    expect(screen.getByText('Zine + postcard for ₩10,000')).toBeVisible();
+    expect(screen.getByText('e.g. any 3 stickers for ₩5,000')).toBeVisible();
+    expect(screen.getByText('e.g. zine + postcard for ₩10,000')).toBeVisible();
   });
 
   test('flags an offer that saves nothing', async () => {
@@ -141,6 +141,16 @@ describe('the editor', () => {
     await pressButton('One of each');
 
     await pressButton('Save');
+
+    expect(screen.getByText('Choose at least 2 items.')).toBeVisible();
+  });
+
+  test('updates the item error when the kind changes', async () => {
+    await openOfferList();
+    await pressButton('Add set price');
+    await pressButton('Save');
+
+    await pressButton('One of each');
 
     expect(screen.getByText('Choose at least 2 items.')).toBeVisible();
   });

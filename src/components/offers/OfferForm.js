@@ -33,7 +33,7 @@ export default function OfferForm({ title, booth, products, offers, offerId }) {
 
   return (
     <ScreenLayout
-      title={title}
+      title={isReadOnly ? t('offers.viewTitle') : title}
       isModal
       action={
         offer &&

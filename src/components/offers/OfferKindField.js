@@ -9,7 +9,7 @@ import OfferKindSummary, { OFFER_KINDS } from './OfferKindSummary';
 
 export default function OfferKindField({ control, isReadOnly }) {
   const { t } = useTranslation();
-  const { value, onChange } = useController({ control, name: 'kind' }).field;
+  const { value, onChange } = useController({ control, name: 'kind', rules: { deps: ['productIds'] } }).field;
 
   return (
     <View role="radiogroup" aria-label={t('offers.kind')} style={styles.options}>

@@ -36,6 +36,6 @@ export default function OfferProductSummary({ products, style }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  thumbnails: { flexDirection: 'row', paddingLeft: space.lg },
-  thumbnail: { marginLeft: -space.lg, padding: 2, borderRadius: radii.field + 2, backgroundColor: palette.card },
+  thumbnails: { flexDirection: 'row', paddingLeft: space.md },
+  thumbnail: { marginLeft: -space.md, padding: 2, borderRadius: radii.field + 2, backgroundColor: palette.card },
 });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { palette, space } from '../../constants/theme';
 import { useOpenOverlay } from '../../context/OverlayContext';
-import { MIN_PRODUCT_COUNTS } from '../../domain/offerSavings';
+import { MIN_PRODUCT_COUNTS } from '../../domain/offerForm';
 import AppIcon from '../AppIcon';
 import AppText from '../AppText';
 import FieldFrame from '../FieldFrame';

@@ -3,8 +3,8 @@ export default {
     tierTerms: '{{qty, integer}} for {{price, won}}',
     bundleTerms: 'Set of {{qty, integer}} for {{price, won}}',
     kinds: {
-      multi_buy: { title: 'Mix and match', example: 'Any 3 stickers for ₩5,000' },
-      bundle: { title: 'One of each', example: 'Zine + postcard for ₩10,000' },
+      multi_buy: { title: 'Mix and match', example: 'e.g. any 3 stickers for ₩5,000' },
+      bundle: { title: 'One of each', example: 'e.g. zine + postcard for ₩10,000' },
     },
 
     title: 'Set prices',
@@ -14,13 +14,13 @@ export default {
     addProductFirst: 'Add an item first',
     namesAndMore: '{{names}} and {{otherCount, integer}} more',
     problems: {
-      too_few_products: 'Items in this set were deleted. Choose others.',
       hidden_product: 'This set can’t be sold while it needs a hidden item.',
       no_saving: 'This price saves buyers nothing, so it will never apply.',
     },
 
     newTitle: 'New set price',
     editTitle: 'Edit set price',
+    viewTitle: 'Set price details',
     kind: 'Kind of set',
     products: 'Items',
     productsHint: 'An item can be in only one set price.',
@@ -36,7 +36,7 @@ export default {
     addTier: 'Add another quantity',
     removeTier: 'Remove quantity {{tierNumber, integer}}',
     name: 'Name',
-    nameHint: 'Shown in the cart. Without one, the cart shows the prices.',
+    nameHint: 'Shown in the cart in place of the prices.',
     delete: 'Delete set price',
     deleteTitle: 'Delete this set price?',
     deleteMessage: 'Its items go back to their own prices. Past sales stay as they are.',

@@ -3,8 +3,8 @@ export default {
     tierTerms: '{{qty, integer}}개 {{price, won}}',
     bundleTerms: '{{qty, integer}}종 세트 {{price, won}}',
     kinds: {
-      multi_buy: { title: '골라 담기', example: '스티커 아무거나 3개 ₩5,000' },
-      bundle: { title: '하나씩 묶음', example: '일러스트북 + 엽서 ₩10,000' },
+      multi_buy: { title: '골라 담기', example: '예: 아무거나 3개 ₩5,000' },
+      bundle: { title: '하나씩 묶음', example: '예: 책 + 엽서 ₩10,000' },
     },
 
     title: '세트 할인',
@@ -14,13 +14,13 @@ export default {
     addProductFirst: '굿즈 먼저 추가하기',
     namesAndMore: '{{names}} 외 {{otherCount, integer}}종',
     problems: {
-      too_few_products: '세트에 있던 굿즈가 삭제됐어요. 다시 골라 주세요.',
       hidden_product: '숨긴 굿즈가 있어 이 세트를 판매할 수 없어요.',
       no_saving: '더 저렴하지 않아서 이 가격은 적용되지 않아요.',
     },
 
     newTitle: '새 세트 할인',
     editTitle: '세트 할인 수정',
+    viewTitle: '세트 할인 정보',
     kind: '세트 종류',
     products: '굿즈',
     productsHint: '굿즈 하나는 세트 할인 하나에만 넣을 수 있어요.',
