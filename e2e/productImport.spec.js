@@ -1,5 +1,5 @@
 const { buildProductRows, buildWorkbook } = require('../test/support/buildWorkbook');
-const { chooseFile } = require('./support/chooseFile');
+const { buildFilePayload } = require('./support/buildFilePayload');
 const { expect, test } = require('./support/fixtures');
 
 test.beforeEach(async ({ app }) => {
@@ -10,7 +10,7 @@ test.beforeEach(async ({ app }) => {
 });
 
 test('150 items go from a workbook to the POS', async ({ app }) => {
-  await chooseFile(app, 'Choose file', { name: 'goods.xlsx', bytes: await buildWorkbook(buildProductRows(150)) });
+  await app.chooseFile('Choose file', buildFilePayload('goods.xlsx', await buildWorkbook(buildProductRows(150))));
   await app.pressButton('Add 150 items');
 
   await expect(app.page.getByRole('tab', { name: 'POS', selected: true })).toBeVisible();
@@ -23,14 +23,14 @@ test('Hangul and emoji in a workbook reach the POS unchanged', async ({ app }) =
     ['고양이 스티커 🐱', '3,000원'],
   ]);
 
-  await chooseFile(app, 'Choose file', { name: '굿즈 목록.xlsx', bytes });
+  await app.chooseFile('Choose file', buildFilePayload('굿즈 목록.xlsx', bytes));
   await app.pressButton('Add 1 item');
 
   await expect(app.getButton('고양이 스티커 🐱, ₩3,000')).toBeVisible();
 });
 
 test('a PDF named like a workbook is refused', async ({ app }) => {
-  await chooseFile(app, 'Choose file', { name: 'goods.xlsx', bytes: Buffer.from('%PDF-1.7') });
+  await app.chooseFile('Choose file', buildFilePayload('goods.xlsx', Buffer.from('%PDF-1.7')));
 
   await expect(app.page.getByRole('alert')).toContainText('This is not an Excel workbook.');
 });

@@ -1,7 +1,8 @@
-async function openOfferList({ openBooth, openTab, pressButton, t }) {
+async function openOfferList({ getText, openBooth, openTab, pressButton, t }) {
   await openBooth();
   await openTab(t('tabs.Setup'));
-  await pressButton(t('offers.title'));
+  await pressButton(t('setup.setPrices'));
+  await getText(t('offers.explanation')).waitFor();
 }
 
 async function fillTier({ fillField, t }, tierNumber, qty, price) {
@@ -34,6 +35,7 @@ module.exports = [
       await fillTier(app, 2, '5', '50000');
       await capture('6-tiers');
       await pressButton(t('common.save'));
+      await app.getText(t('offers.tierTerms', { qty: 3, price: 10_000 })).waitFor();
       await capture('7-list');
     },
   },
@@ -52,6 +54,7 @@ module.exports = [
       await pressButton(t('offers.delete'));
       await capture('4-delete');
       await pressButton(t('common.delete'));
+      await app.getText(t('offers.emptyTitle')).waitFor();
       await capture('5-empty');
     },
   },

@@ -1,5 +1,5 @@
 const { buildProductRows, buildWorkbook } = require('../../../test/support/buildWorkbook');
-const { chooseFile } = require('../../support/chooseFile');
+const { buildFilePayload } = require('../../support/buildFilePayload');
 
 const ROWS = {
   en: [
@@ -37,13 +37,13 @@ module.exports = [
       const rows = ROWS[language];
       await openImport(app);
       await capture('1-source');
-      await chooseFile(app, t('productImport.chooseFile'), { name: 'goods.csv', bytes: Buffer.from('name,price') });
+      await app.chooseFile(t('productImport.chooseFile'), buildFilePayload('goods.csv', Buffer.from('name,price')));
       await capture('2-not-workbook');
 
       const bytes = await buildWorkbook(rows, ({ workbook }) =>
         workbook.addWorksheet('2026').addRows(buildProductRows(2_000)),
       );
-      await chooseFile(app, t('productImport.chooseFile'), { name: 'goods.xlsx', bytes });
+      await app.chooseFile(t('productImport.chooseFile'), buildFilePayload('goods.xlsx', bytes));
       await getButton(rows[3][3]).waitFor();
       await capture('3-preview');
       await pressButton(rows[3][3]);
@@ -72,7 +72,7 @@ module.exports = [
         [createText(30), createText(90)],
       ]);
       await openImport(app);
-      await chooseFile(app, app.t('productImport.chooseFile'), { name: `${createText(80)}.xlsx`, bytes });
+      await app.chooseFile(app.t('productImport.chooseFile'), buildFilePayload(`${createText(80)}.xlsx`, bytes));
       await app.page.getByRole('checkbox').scrollIntoViewIfNeeded();
       await app.capture('preview');
     },
