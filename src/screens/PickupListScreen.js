@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +14,7 @@ import SearchBar from '../components/SearchBar';
 import { sharedStyles } from '../components/sharedStyles';
 import { space } from '../constants/theme';
 import { useCurrentBooth } from '../context/BoothContext';
+import { useAndroidBackButton } from '../hooks/useAndroidBackButton';
 import { usePickupList } from '../hooks/usePickupList';
 
 export default function PickupListScreen({ navigation }) {
@@ -20,6 +22,7 @@ export default function PickupListScreen({ navigation }) {
   const booth = useCurrentBooth();
   const { query, statusFilter, searchText, setStatusFilter, setSearchText, loadNextPage } = usePickupList(booth.id);
   const [isSearching, setIsSearching] = useState(false);
+  const isFocused = useIsFocused();
   const isReadOnly = booth.readOnlyReason !== null;
   const hasPickups = query.data?.counts.all > 0;
 
@@ -27,6 +30,8 @@ export default function PickupListScreen({ navigation }) {
     setIsSearching(!isSearching);
     setSearchText('');
   }
+
+  useAndroidBackButton(isFocused && isSearching, toggleSearch);
 
   function renderPickups({ pickups, counts }) {
     if (!hasPickups && !isSearching) return <EmptyPickupList reason={isReadOnly ? 'readOnly' : 'all'} />;
