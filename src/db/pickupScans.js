@@ -4,7 +4,7 @@ import { AppError } from '../utils/AppError';
 import { countCodePoints, normalizeText } from '../utils/text';
 
 /** Saves `code` as pending unless the booth already has it. Resolves with `{ pickup, isDuplicate }`. */
-export async function insertPickupScan(connection, { boothId, code, scannedAt }) {
+export async function insertPickupScan(connection, { boothId, code }) {
   const codeLength = countCodePoints(code);
   if (codeLength > MAX_PICKUP_CODE_LENGTH) {
     const message = `code must have at most ${MAX_PICKUP_CODE_LENGTH} code points, got ${codeLength}`;
@@ -15,7 +15,7 @@ export async function insertPickupScan(connection, { boothId, code, scannedAt })
   const insertedCount = await connection.run(
     `INSERT INTO pickup_scans (id, booth_id, raw_code, scanned_at, status) VALUES (?, ?, ?, ?, 'pending')
      ON CONFLICT (booth_id, raw_code) DO NOTHING`,
-    [connection.createId(), boothId, rawCode, scannedAt],
+    [connection.createId(), boothId, rawCode, Date.now()],
   );
   const pickup = await connection.getFirst('SELECT * FROM pickup_scans WHERE booth_id = ? AND raw_code = ?', [
     boothId,

@@ -9,7 +9,7 @@ beforeEach(async () => {
 });
 
 function insertCode(boothId, code) {
-  return database.write(insertPickupScan, { boothId, code, scannedAt: 1_000 });
+  return database.write(insertPickupScan, { boothId, code });
 }
 
 async function listStoredCodes() {
@@ -22,7 +22,14 @@ describe('insertPickupScan', () => {
 
     expect(await insertCode(boothId, 'X')).toMatchObject({
       isDuplicate: false,
-      pickup: { boothId, rawCode: 'X', scannedAt: 1_000, status: 'pending', handedAt: null, note: '' },
+      pickup: {
+        boothId,
+        rawCode: 'X',
+        scannedAt: Date.parse('2027-01-17T14:41:00+09:00'),
+        status: 'pending',
+        handedAt: null,
+        note: '',
+      },
     });
   });
 

@@ -22,10 +22,10 @@ export function usePickupEntry(boothId) {
   const openOverlay = useOpenOverlay();
   const writeDatabase = useDatabaseWrite();
 
-  /** Resolves with the result of `insertPickupScan`, or with undefined after a failure. */
   async function saveCode(code) {
-    const { result } = await writeDatabase(insertPickupScan, { boothId, code, scannedAt: Date.now() });
-    return result;
+    const { isSaved, result } = await writeDatabase(insertPickupScan, { boothId, code });
+    if (isSaved) showResult(result);
+    return { isSaved };
   }
 
   async function showResult({ pickup, isDuplicate }) {
@@ -46,13 +46,11 @@ export function usePickupEntry(boothId) {
 
   async function enterDecodedCodes(codes) {
     const code = codes.length === 1 ? codes[0] : await chooseCode(codes);
-    const result = code && (await saveCode(code));
-    if (result) showResult(result);
+    if (code) await saveCode(code);
   }
 
-  async function enterTypedCode() {
-    const result = await openOverlay(TypeCodeSheet, { saveCode });
-    if (result) showResult(result);
+  function enterTypedCode() {
+    openOverlay(TypeCodeSheet, { saveCode });
   }
 
   return { enterDecodedCodes, enterTypedCode };

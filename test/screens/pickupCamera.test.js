@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, fillField, getButton, pressButton } from '../support/interactions';
+import { advanceTime, fillField, flushUpdates, getButton, pressButton } from '../support/interactions';
 import { photographCodes, renderPickupCamera, typeCode } from '../support/pickups';
 import { createTestCamera } from '../support/testCamera';
 import { listRows } from '../support/testDatabase';
@@ -157,6 +157,23 @@ describe('a duplicate', () => {
     expect(await listRows(database, 'pickup_scans')).toEqual(pickups);
   });
 
+  test('leaves two records after X twice within 100 ms, then Y, then X', async () => {
+    const { camera, database } = await renderPickupCamera();
+    delayDecode(camera, 'X', 100);
+    await pressButton('Take photo');
+    await advanceTime(50);
+    await pressButton('Take photo');
+    await advanceTime(50);
+
+    for (const code of ['Y', 'X']) {
+      await pressButton('Keep pending');
+      await pressButton('Photograph QR');
+      await photographCodes(camera, [code]);
+    }
+
+    expect(await listRows(database, 'pickup_scans')).toMatchObject([{ rawCode: 'X' }, { rawCode: 'Y' }]);
+  });
+
   test('returns to the camera with Scan another', async () => {
     const { camera } = await renderPickupCamera({ pickups: [{ rawCode: 'X' }] });
     await photographCodes(camera, ['X']);
@@ -174,6 +191,18 @@ describe('a typed code', () => {
     await typeCode(' ORDER-１２ ');
 
     expect(screen.getByText('Already scanned')).toBeOnTheScreen();
+  });
+
+  test('is saved by the return key', async () => {
+    await renderPickupCamera();
+    await pressButton('Type a code');
+    await fillField('Pickup code', 'ORDER-12');
+
+    fireEvent(screen.getByLabelText('Pickup code'), 'submitEditing');
+    await flushUpdates();
+    await pressButton('Keep pending');
+
+    expect(getButton('ORDER-12, Pending')).toBeOnTheScreen();
   });
 
   test('cannot be blank', async () => {

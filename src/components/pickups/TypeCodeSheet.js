@@ -2,34 +2,24 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_PICKUP_CODE_LENGTH } from '../../constants/limits';
-import { useOpenOverlay } from '../../context/OverlayContext';
 import { normalizeTypedCode } from '../../domain/pickupCode';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import ActionButton from '../ActionButton';
-import BottomSheet from '../BottomSheet';
-import DiscardChangesSheet from '../DiscardChangesSheet';
+import FormSheet from '../FormSheet';
 import FormTextField from '../FormTextField';
 
-/** Closes with the result of `saveCode(code)`. A failed save has none, and leaves the sheet open with its text. */
+/** `saveCode(code)` resolves with `{ isSaved }`. After a failure the sheet stays open with its text. */
 export default function TypeCodeSheet({ saveCode, onClose }) {
   const { t } = useTranslation();
-  const openOverlay = useOpenOverlay();
-  const { control, getValues, handleSubmit } = useForm({ defaultValues: { code: '' } });
-  const [submitCode, isSaving] = useAsyncAction(
-    handleSubmit(async ({ code }) => {
-      const result = await saveCode(normalizeTypedCode(code));
-      if (result) onClose(result);
-    }),
-  );
+  const form = useForm({ defaultValues: { code: '' } });
+  const saveValues = ({ code }) => saveCode(normalizeTypedCode(code));
+  const submitFromKeyboard = form.handleSubmit(async (values) => {
+    const { isSaved } = await saveValues(values);
+    if (isSaved) onClose();
+  });
 
   return (
-    <BottomSheet
-      title={t('pickups.typeCode.title')}
-      canDismiss={() => normalizeTypedCode(getValues('code')) === '' || openOverlay(DiscardChangesSheet)}
-      footer={<ActionButton label={t('common.save')} isBusy={isSaving} onPress={submitCode} />}
-    >
+    <FormSheet form={form} title={t('pickups.typeCode.title')} onSave={saveValues} onClose={onClose}>
       <FormTextField
-        control={control}
+        control={form.control}
         name="code"
         label={t('pickups.typeCode.label')}
         hint={t('pickups.typeCode.hint')}
@@ -40,8 +30,8 @@ export default function TypeCodeSheet({ saveCode, onClose }) {
         autoCapitalize="characters"
         autoCorrect={false}
         enterKeyHint="done"
-        onSubmitEditing={() => submitCode()}
+        onSubmitEditing={submitFromKeyboard}
       />
-    </BottomSheet>
+    </FormSheet>
   );
 }
