@@ -15,7 +15,7 @@ import { listMoneyHolders } from './moneyHolders';
  *                  sharePercentTotal, isSplitValid }`
  *   expenses       `{ id, label, amount, payerMemberId, createdAt }`, oldest first
  *   expenseTotal   the sum of their amounts
- *   holders        `{ method, revenue, holderMemberId }` for each method that took money; the id is null until chosen
+ *   holders        `{ method, revenue, holderMemberId }` from `listMoneyHolders`; the id is null until chosen
  *   payoutBlocker  'too_few_members', 'invalid_shares', 'missing_holders' or null
  *   balances       `{ memberId, earned, held, expensesPaid, expenseShare, undistributedKept, balance }`
  *   payouts        `{ payerId, payeeId, amount }`
@@ -60,14 +60,21 @@ export function listOwnerProductTotals(connection, { boothId, ownerMemberId }) {
   );
 }
 
-// Sums the members' lines from the owner index without a lookup per sale. The pool is the rest of `revenue`.
+// Sums all of a member's lines and subtracts the few voided ones, which avoids a lookup per sale.
+// The pool is the rest of `revenue`.
 async function listOwnerTotals(connection, { boothId, revenue }) {
   const memberTotals = await connection.getAll(
-    `SELECT owner_member_id_snapshot AS owner_member_id, SUM(unit_price * qty - discount) AS revenue
-     FROM sale_lines
-     WHERE owner_member_id_snapshot IN (SELECT id FROM members WHERE booth_id = ?1)
-       AND sale_id NOT IN (SELECT id FROM sales WHERE booth_id = ?1 AND status = 'voided')
-     GROUP BY owner_member_id_snapshot`,
+    `WITH voided AS (
+       SELECT owner_member_id_snapshot AS member_id, SUM(unit_price * qty - discount) AS revenue
+       FROM sale_lines
+       WHERE sale_id IN (SELECT id FROM sales WHERE booth_id = ?1 AND status = 'voided')
+       GROUP BY member_id
+     )
+     SELECT id AS owner_member_id,
+       (SELECT COALESCE(SUM(unit_price * qty - discount), 0) FROM sale_lines WHERE owner_member_id_snapshot = members.id)
+         - COALESCE(voided.revenue, 0) AS revenue
+     FROM members LEFT JOIN voided ON member_id = id
+     WHERE booth_id = ?1`,
     [boothId],
   );
   return [...memberTotals, { ownerMemberId: null, revenue: revenue - sumBy(memberTotals, (total) => total.revenue) }];
