@@ -1,9 +1,5 @@
 const { expect, test } = require('./support/fixtures');
 
-async function pressButtons(app, names) {
-  for (const name of names) await app.pressButton(name);
-}
-
 async function reloadIntoBooth(app) {
   await app.page.reload();
   await app.openBooth();
@@ -12,11 +8,11 @@ async function reloadIntoBooth(app) {
 test.beforeEach(async ({ app }) => {
   await app.launch({ scenario: 'demo' });
   await app.openBooth();
-  await pressButtons(app, ['Cat sticker', 'Cat sticker', 'Acrylic stand']);
+  await app.pressButtons(['Cat sticker', 'Cat sticker', 'Acrylic stand']);
 });
 
 test('a sale persists across a reload', async ({ app }) => {
-  await pressButtons(app, ['Checkout', '50,000', 'Confirm']);
+  await app.pressButtons(['Checkout', '50,000', 'Confirm']);
   await expect(app.getText('Sale saved')).toBeVisible();
 
   await reloadIntoBooth(app);

@@ -23,6 +23,9 @@ function createAppDriver(page) {
       await page.getByRole('button').first().waitFor({ timeout: 120_000 });
     },
     pressButton: (name) => getButton(name).click(),
+    async pressButtons(names) {
+      for (const name of names) await getButton(name).click();
+    },
     /** Presses the button `name` and answers the file chooser that it opens with `file`. */
     async chooseFile(name, file) {
       const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), getButton(name).click()]);
