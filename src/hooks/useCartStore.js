@@ -8,6 +8,7 @@ import { saveCurrentCart } from '../db/carts';
 import { createCart, getLineQty, listUnavailableProductIds, removeLines, summarizeCart } from '../domain/cart';
 import { describeError } from '../utils/AppError';
 import { createPersistedStore } from '../utils/createPersistedStore';
+import { useStoreState } from './useValueStore';
 
 /**
  * Returns the store of the booth's current cart, which starts as `storedCart` and drops lines that leave `catalog`.
@@ -56,6 +57,6 @@ export function useLineQty(cartStore, productId) {
 }
 
 export function useCartSummary(cartStore, catalog) {
-  const cart = useSyncExternalStore(cartStore.subscribe, cartStore.getState);
+  const cart = useStoreState(cartStore);
   return useMemo(() => summarizeCart(cart, catalog), [cart, catalog]);
 }

@@ -12,6 +12,7 @@ import { createCart, isCartEmpty, mergeCarts } from '../domain/cart';
 import { describeError } from '../utils/AppError';
 import { formatWon } from '../utils/money';
 import { useDatabaseWrite } from './useDatabaseWrite';
+import { useValueStore } from './useValueStore';
 
 // Checkout opens only in a writable booth. It may then finish, and be undone, even if the plan lapses meanwhile.
 const OPEN_CHECKOUT_WRITE_OPTIONS = { isReadOnlyExempt: true };
@@ -25,6 +26,9 @@ export function useCheckout({ booth, catalog, cartStore, cartActions }) {
   const openOverlay = useOpenOverlay();
   const database = useDatabase();
   const writeDatabase = useDatabaseWrite();
+  // Checkout can open while an edit of a price or of the account details is still loading.
+  const boothStore = useValueStore(booth);
+  const catalogStore = useValueStore(catalog);
   const boothId = booth.id;
 
   /** Resolves with whether the sale was saved. */
@@ -63,8 +67,8 @@ export function useCheckout({ booth, catalog, cartStore, cartActions }) {
   return function openCheckout() {
     if (isCartEmpty(cartStore.getState())) return;
     openOverlay(CheckoutSheet, {
-      booth,
-      catalog,
+      boothStore,
+      catalogStore,
       cartStore,
       onConfirm: saveSale,
       onHold: cartActions.holdCart,

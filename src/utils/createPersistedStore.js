@@ -1,20 +1,15 @@
 import { createTaskQueue } from './createTaskQueue';
+import { createValueStore } from './createValueStore';
 
 /**
  * Creates a store for `useSyncExternalStore` whose state changes at once and is saved in the background.
  * `saveState(state)` receives only the latest state, one call at a time. A rejection goes to `onSaveError`.
  */
 export function createPersistedStore({ initialState, saveState, onSaveError }) {
-  const listeners = new Set();
+  const { getState, setState, subscribe } = createValueStore(initialState);
   const enqueueTask = createTaskQueue();
-  let state = initialState;
   let savedState = initialState;
   let pendingCommitCount = 0;
-
-  function subscribe(listener) {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  }
 
   /** Applies `getNextState(state)` now or, during a commit, to the state that the commit leaves. */
   function updateState(getNextState) {
@@ -31,10 +26,11 @@ export function createPersistedStore({ initialState, saveState, onSaveError }) {
     pendingCommitCount += 1;
     return enqueueTask(async () => {
       try {
+        const state = getState();
         const nextState = await writeNextState(state);
         if (nextState === state) return false;
         savedState = nextState;
-        publishState(nextState);
+        setState(nextState);
         return true;
       } finally {
         pendingCommitCount -= 1;
@@ -43,22 +39,17 @@ export function createPersistedStore({ initialState, saveState, onSaveError }) {
   }
 
   function applyUpdate(getNextState) {
-    publishState(getNextState(state));
+    setState(getNextState(getState()));
     // The timer keeps the save out of the task that renders the update.
     setTimeout(() => enqueueTask(saveLatestState).catch(onSaveError), 0);
   }
 
-  function publishState(nextState) {
-    state = nextState;
-    listeners.forEach((listener) => listener());
-  }
-
   async function saveLatestState() {
-    const latestState = state;
+    const latestState = getState();
     if (latestState === savedState) return;
     await saveState(latestState);
     savedState = latestState;
   }
 
-  return { getState: () => state, subscribe, updateState, commitState };
+  return { getState, subscribe, updateState, commitState };
 }

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { saveCurrentCart } from '../../src/db/carts';
 import { changeLineQty, createCart } from '../../src/domain/cart';
-import { fillField, getButton, openTab, pressButton } from '../support/interactions';
+import { fillField, flushUpdates, getButton, openTab, pressButton } from '../support/interactions';
 import { renderApp, renderBoothHub, restartApp, TABLET_VIEWPORT } from '../support/renderApp';
 import {
   ACRYLIC_STAND,
@@ -166,10 +166,11 @@ describe('storage', () => {
 
 describe('changes in Setup', () => {
   async function fillCartAndEditSticker() {
-    await renderBoothHub(BOOTH);
+    const app = await renderBoothHub(BOOTH);
     await pressButtons(['Sticker', 'Acrylic stand']);
     await openTab('Setup');
     await pressButton('Sticker');
+    return app;
   }
 
   test('the cart follows a price edit', async () => {
@@ -180,6 +181,21 @@ describe('changes in Setup', () => {
     await openTab('POS');
 
     expect(getCartBar()).toHaveAccessibleName('2 items · 2 pcs, ₩15,500, Cart');
+  });
+
+  test('a checkout opened before a price edit has loaded follows that edit', async () => {
+    const { services } = await fillCartAndEditSticker();
+    await fillField('Price', '3500');
+    await pressButton('Save');
+    let finishRead;
+    services.databaseFile.interceptStatement(/FROM offers/, () => new Promise((resolve) => (finishRead = resolve)));
+
+    await openTab('POS');
+    await pressButton('Checkout');
+    finishRead();
+    await flushUpdates();
+
+    expect(screen.getByText('Received ₩15,500')).toBeOnTheScreen();
   });
 
   test.each([

@@ -8,6 +8,7 @@ import { summarizeCart } from '../../domain/cart';
 import { isCashPaymentValid } from '../../domain/cashPayment';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCheckoutLayout } from '../../hooks/useCheckoutLayout';
+import { useStoreState } from '../../hooks/useValueStore';
 import ActionButton from '../ActionButton';
 import BottomSheet from '../BottomSheet';
 import SegmentedControl from '../SegmentedControl';
@@ -19,8 +20,8 @@ import TransferPanel from './TransferPanel';
 
 /** `onConfirm({ saleId, lines, method, received })` and `onHold()` resolve with whether they saved. */
 export default function CheckoutSheet({
-  booth,
-  catalog,
+  boothStore,
+  catalogStore,
   cartStore,
   onConfirm,
   onHold,
@@ -30,6 +31,8 @@ export default function CheckoutSheet({
   const { t } = useTranslation();
   const openOverlay = useOpenOverlay();
   const layout = useCheckoutLayout();
+  const booth = useStoreState(boothStore);
+  const catalog = useStoreState(catalogStore);
   // A snapshot rather than a subscription, so that the sheet still shows the sale while it slides out.
   const [cart, setCart] = useState(cartStore.getState);
   const [method, setMethod] = useState('cash');

@@ -66,6 +66,7 @@ function AccountDetails({ booth: { bankName, accountNumber, accountHolder }, isC
   const variant = isCompact ? 'figure' : 'display';
   const accountName = [bankName, accountHolder].filter(Boolean).join(' · ');
   const fittingFontSize = Math.max(calculateFittingFontSize(accountNumber, maxWidth), typography.title.fontSize);
+  const fontSize = Math.min(typography[variant].fontSize, fittingFontSize);
 
   return (
     <View style={styles.account}>
@@ -80,7 +81,7 @@ function AccountDetails({ booth: { bankName, accountNumber, accountHolder }, isC
           isCentered
           selectable
           maxFontSizeMultiplier={maxFontScales.fixed}
-          style={{ fontSize: Math.min(typography[variant].fontSize, fittingFontSize) }}
+          style={{ fontSize, lineHeight: fontSize + space.sm }}
         >
           {accountNumber}
         </AppText>

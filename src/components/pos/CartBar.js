@@ -92,6 +92,6 @@ const styles = StyleSheet.create({
   },
   summary: { flex: 1 },
   captionRow: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  caption: { flexShrink: 1 },
+  caption: { flexShrink: 1, letterSpacing: -0.3 },
   checkout: { paddingHorizontal: space.xs },
 });

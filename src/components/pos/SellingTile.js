@@ -58,9 +58,7 @@ const RemoveUnitButton = memo(function RemoveUnitButton({ product, onRemoveUnit 
       style={styles.removeTarget}
     >
       <View style={[styles.control, styles.removeCircle]}>
-        <AppText variant="title" weight="regular" maxFontSizeMultiplier={1}>
-          −
-        </AppText>
+        <View style={styles.minusSign} />
       </View>
     </PressableArea>
   );
@@ -85,4 +83,5 @@ const styles = StyleSheet.create({
   qtyBadge: { paddingHorizontal: space.xs, backgroundColor: palette.rose },
   removeTarget: { position: 'absolute', top: 0, left: 0, alignItems: 'flex-start', padding: CONTROL_INSET },
   removeCircle: { borderWidth: 1, borderColor: palette.divider, backgroundColor: palette.card },
+  minusSign: { width: 14, height: 2, borderRadius: radii.pill, backgroundColor: palette.text },
 });

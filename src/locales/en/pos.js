@@ -12,7 +12,7 @@ export default {
     },
     allHidden: {
       title: 'Every item is hidden',
-      message: 'Turn an item back on in Setup to sell it.',
+      message: 'Make an item active in Setup and it appears here.',
       openSetup: 'Open Setup',
     },
     noMatch: {
