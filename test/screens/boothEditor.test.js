@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { returnToForeground } from '../support/appState';
 import { fillField, flushUpdates, getButton, pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { listRows, seedBooth } from '../support/testDatabase';
@@ -79,6 +80,18 @@ describe('saving', () => {
     await pressButton('Save');
 
     expect(screen.getByRole('heading', { name: 'Plan' })).toBeOnTheScreen();
+  });
+
+  test('is disabled, with the reason, when a lapse makes the open booth read-only', async () => {
+    const { services } = await renderApp({ booths: [{ name: 'Old Booth' }, { name: 'New Booth' }], isPaid: true });
+    await pressButton('More options for Old Booth');
+    await pressButton('Edit');
+
+    services.plan.configure({ isPaid: false });
+    await returnToForeground();
+
+    expect(screen.getByText('Read-only: the free plan has one active booth.')).toBeOnTheScreen();
+    expect(getButton('Save')).toBeDisabled();
   });
 });
 

@@ -29,6 +29,8 @@ module.exports = [
       await addMember(app, 1, 'Mina', '60');
       await addMember(app, 2, 'mina', '30');
       await addMember(app, 3, 'Sora', '3.5');
+      await addMember(app, 4, 'Hana', '0');
+      await addMember(app, 5, 'Dami', '0');
       await app.pressButton(app.t('common.save'));
       await app.capture('form-errors');
 
@@ -38,6 +40,8 @@ module.exports = [
       await app.capture('equal-split');
 
       await app.pressButton(app.t('common.save'));
+      await app.getButton('Paper Garden').waitFor();
+      await app.capture('created');
       await chooseFromBoothMenu(app, app.t('common.edit'));
       await removeFirstMember(app);
       await app.capture('remove-member');
@@ -93,11 +97,6 @@ module.exports = [
   {
     name: 'booths-lapsed',
     query: { scenario: 'twoBooths' },
-    run: (app) => app.capture('list'),
-  },
-  {
-    name: 'booths-large',
-    query: { scenario: 'large' },
     run: (app) => app.capture('list'),
   },
   {
