@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getButton, pressButton } from '../support/interactions';
+import { fillField, getButton, pressButton } from '../support/interactions';
 import { renderReadOnlySettlement, renderSettlement } from '../support/renderSettlement';
 
 const BOOTH = {
@@ -62,12 +62,14 @@ describe('the settlement card', () => {
     expect(screen.getByText('Undistributed ₩5,000')).toBeOnTheScreen();
   });
 
-  test('opens the shares in the booth editor from the warning', async () => {
+  test('splits the pool once the shares are corrected from the warning', async () => {
     await renderSettlement(INVALID_SHARES_BOOTH);
 
     await pressButton('Edit shares');
+    await fillField('Share of member 2', '40');
+    await pressButton('Save');
 
-    expect(screen.getByLabelText('Share of member 2')).toHaveDisplayValue('30');
+    expect(screen.getByText('Undistributed ₩0')).toBeOnTheScreen();
   });
 
   test('does not offer to edit the shares of a read-only booth', async () => {
