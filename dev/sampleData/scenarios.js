@@ -12,6 +12,10 @@ export const SCENARIOS = {
   demo: { label: 'Demo booth', describeBooths: describeDemoBooths },
   unsettled: { label: 'Before settling up', describeBooths: describeUnsettledBooths },
   twoBooths: { label: 'Two active booths', describeBooths: describeTwoActiveBooths },
+  unsold: {
+    label: '150 items, no sales',
+    describeBooths: ({ now }) => [describeSizedBooth({ ...USUAL_SIZE, productCount: 150, saleCount: 0, now })],
+  },
   usual: { label: 'Usual size', describeBooths: ({ now }) => [describeSizedBooth({ ...USUAL_SIZE, now })] },
   large: { label: 'Ten times', describeBooths: ({ now }) => [describeSizedBooth({ ...LARGE_SIZE, now })] },
   extreme: { label: '60-character name', describeBooths: (context) => [describeExtremeBooth(context)] },

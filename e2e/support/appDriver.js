@@ -14,6 +14,10 @@ function createAppDriver(page) {
     return locators.reduce((union, locator) => union.or(locator)).first();
   }
 
+  function getTab(name) {
+    return page.getByRole('tab', { name });
+  }
+
   return {
     page,
     getButton,
@@ -32,7 +36,8 @@ function createAppDriver(page) {
       await fileChooser.setFiles(file);
     },
     openBooth: () => getButton(SCENARIO_BOOTH_NAME).click(),
-    openTab: (name) => page.getByRole('tab', { name }).click(),
+    getTab,
+    openTab: (name) => getTab(name).click(),
     fillField: (label, text) => page.getByRole('textbox', { name: label, exact: true }).fill(text),
     getText: (text) => page.getByText(text, { exact: true }).filter({ visible: true }).first(),
   };
