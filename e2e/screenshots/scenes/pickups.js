@@ -45,6 +45,11 @@ async function takePhoto(app, expectedTextKey) {
   await app.getText(app.t(expectedTextKey)).waitFor();
 }
 
+async function captureList(app, name) {
+  await app.getButton(app.t('pickups.list.search')).waitFor();
+  await app.capture(name);
+}
+
 function openDetails(app, rowIndex) {
   const name = app.t('pickups.list.openDetails', { code: '' });
   return app.page.getByRole('button', { name }).nth(rowIndex).click();
@@ -57,7 +62,7 @@ module.exports = [
     async run(app) {
       const { t, capture } = app;
       await openPickups(app);
-      await capture('all');
+      await captureList(app, 'all');
       await openDetails(app, 1);
       await capture('details-pending');
       await app.pressButton(t('pickups.details.handOver'));
@@ -141,7 +146,7 @@ module.exports = [
     query: { scenario: 'extreme' },
     async run(app) {
       await openPickups(app);
-      await app.capture('list');
+      await captureList(app, 'list');
       await openDetails(app, 0);
       await app.capture('details');
     },
@@ -152,7 +157,7 @@ module.exports = [
     async run(app) {
       await app.pressButton(/^(Paper Garden|종이 정원)/);
       await app.openTab(app.t('tabs.Pickups'));
-      await app.capture('list');
+      await captureList(app, 'list');
       await openDetails(app, 1);
       await app.capture('details');
     },

@@ -85,7 +85,7 @@ export default {
       message: 'Its note is deleted too, and scanning this code again will give no warning.',
     },
     toasts: {
-      handed: 'Marked as handed over',
+      handed: 'Order handed over',
       pending: 'Marked as pending',
       noteSaved: 'Note saved',
       deleted: 'Pickup deleted',
