@@ -9,13 +9,13 @@ import AppText from '../AppText';
 import MoneyText from '../MoneyText';
 import SurfaceCard from '../SurfaceCard';
 
-// A narrower screen fits three seven-digit amounts only in a smaller font.
+// A narrower screen fits the three columns side by side only with smaller text.
 const FULL_SIZE_MIN_WIDTH = 375;
 
 /** One column per payment method. The columns wrap when their amounts do not fit side by side. */
 export default function MethodTotalsCard({ methodTotals }) {
   const { t } = useTranslation();
-  const amountVariant = useViewport().width < FULL_SIZE_MIN_WIDTH ? 'label' : 'body';
+  const isCompact = useViewport().width < FULL_SIZE_MIN_WIDTH;
 
   return (
     <SurfaceCard role="list" style={styles.card}>
@@ -23,12 +23,12 @@ export default function MethodTotalsCard({ methodTotals }) {
         const { icon, tone } = PAYMENT_METHOD_APPEARANCE[method];
         return (
           <View key={method} accessible role="listitem" style={styles.column}>
-            <AppText variant="caption" weight="semibold" color={tones[tone].color}>
+            <AppText variant="caption" weight={isCompact ? 'regular' : 'semibold'} color={tones[tone].color}>
               {t(`methods.${method}`)}
             </AppText>
             <MoneyText
               amount={revenue}
-              variant={amountVariant}
+              variant={isCompact ? 'label' : 'body'}
               color={saleCount === 0 ? palette.muted : palette.text}
             />
             <View style={styles.saleCount}>

@@ -51,11 +51,11 @@ export default function SalesBreakdown({ stats, members, onPlotProduct }) {
     summaryHeightRef.current = event.nativeEvent.layout.height;
   }
 
-  function getBlockLayout(_blocks, index) {
+  function getBlockLayout(listedBlocks, index) {
     return {
       index,
       offset: headerHeight + index * ROWS_PER_BLOCK * ROW_PITCH,
-      length: blocks[index].length * ROW_PITCH,
+      length: listedBlocks[index].length * ROW_PITCH,
     };
   }
 
