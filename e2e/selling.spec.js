@@ -5,6 +5,14 @@ async function reloadIntoBooth(app) {
   await app.openBooth();
 }
 
+// At most two background saves are pending, one after the other. Each tab's first query queues behind one of them.
+async function waitForCartSaves(app) {
+  await app.openTab('Records');
+  await app.getButton(/Bank transfer/).waitFor();
+  await app.openTab('Setup');
+  await app.getButton('Peach sticker').waitFor();
+}
+
 test.beforeEach(async ({ app }) => {
   await app.launch({ scenario: 'demo' });
   await app.openBooth();
@@ -21,9 +29,7 @@ test('a sale persists across a reload', async ({ app }) => {
 });
 
 test('a cart persists across a reload', async ({ app }) => {
-  // The cart is saved in the background. Records loads through the same queue, so its rows show that the save is done.
-  await app.openTab('Records');
-  await expect(app.getText('Cash')).toBeVisible();
+  await waitForCartSaves(app);
 
   await reloadIntoBooth(app);
 
