@@ -42,7 +42,8 @@ export async function deleteProduct(connection, { boothId, productId }) {
   if (dependentOffer) await connection.run('DELETE FROM offers WHERE id = ?', [dependentOffer.id]);
 }
 
-// `hasSales` counts voided sales too. `dependentOffer` cannot exist without the product: it is a bundle, or has no other.
+// `hasSales` counts voided sales too.
+// `dependentOffer` is the product's offer if that is a bundle or has no other product, and otherwise null.
 async function getProductUsage(connection, { boothId, productId }) {
   const { offerId } = await getProductRow(connection, { boothId, productId });
   const saleLine = await connection.getFirst('SELECT id FROM sale_lines WHERE product_id = ? LIMIT 1', [productId]);

@@ -15,7 +15,10 @@ import { useDiscardGuard } from './useDiscardGuard';
 // Shorter than the default, because the toast covers the header's buttons.
 const CONFIRMATION_TIMEOUT_MS = 1_500;
 
-/** Returns the item editor's actions on `form`, and guards its unsaved changes. `product` is undefined for a new one. */
+/**
+ * Returns the item editor's actions on `form`, and guards its unsaved changes. `product` is undefined for a new one.
+ * `useDraftPhoto` deletes the photo files that these actions leave unreferenced.
+ */
 export function useProductActions({ form, booth, product, usage }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

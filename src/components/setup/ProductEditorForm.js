@@ -103,5 +103,5 @@ const styles = StyleSheet.create({
   deleteButton: { marginRight: -space.sm },
   footer: { flexDirection: 'row', gap: space.sm },
   secondaryButton: { flexShrink: 1, minWidth: '36%', paddingHorizontal: space.lg },
-  saveButton: { flexGrow: 1, minWidth: '36%' },
+  saveButton: { flexGrow: 1, minWidth: '38%' },
 });

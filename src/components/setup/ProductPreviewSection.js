@@ -11,7 +11,7 @@ import PillChip from '../PillChip';
 import ProductTile, { describeProductTile } from '../ProductTile';
 import CategorySheet from './CategorySheet';
 
-/** The tile as the form's values would draw it, with its photo and category controls. `photo` is from `useDraftPhoto`. */
+/** A live preview of the tile, with its photo and category controls. `photo` is from `useDraftPhoto`. */
 export default function ProductPreviewSection({ control, photo, products, soldQty, isReadOnly }) {
   const { t } = useTranslation();
   const openOverlay = useOpenOverlay();
