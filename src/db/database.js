@@ -7,15 +7,12 @@ import { migrateDatabase } from './migrations';
 // An upper bound. A booth of 10,000 sales takes 13 MB, and SQLite's default of 2 MB rereads pages constantly.
 const PAGE_CACHE_KIBIBYTES = 32 * 1024;
 
-// The page cache may grow to 32 MB, which holds a booth of 10,000 sales. With the default 2 MB, totals reread the file.
-const CONNECTION_PRAGMAS = 'PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL; PRAGMA cache_size = -32768;';
-
 /** Opens, checks and migrates the database. A failure closes the connection and leaves the file as it was. */
 export async function openDatabase({ databaseFile, createId }) {
   const handle = await databaseFile.open();
   const connection = createConnection(handle, createId);
   try {
-    await connection.executeScript(CONNECTION_PRAGMAS);
+    await connection.executeScript('PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL;');
     await connection.executeScript(`PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES}`);
     await assertIntegrity(connection);
     await migrateDatabase(connection);
