@@ -34,7 +34,7 @@ const MISSING_ON_HERMES = [
 
 const UNSAFE_TRANSACTIONS = ['withTransactionAsync', 'withExclusiveTransactionAsync'].map((property) => ({
   property,
-  message: 'Use database.write.',
+  message: 'Use database.runMutation.',
 }));
 
 module.exports = defineConfig([

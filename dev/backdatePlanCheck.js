@@ -9,5 +9,5 @@ export async function backdatePlanCheck(services, dayCount) {
   const paidStatus = await createFakePlanService({ isPaid: true }).getStatus();
   const planState = { ...paidStatus, checkedAt: Date.now() - dayCount * millisecondsInDay };
   const database = await openDatabase(services);
-  await database.write(savePlanState, planState, { isReadOnlyExempt: true }).finally(database.close);
+  await database.runMutation(savePlanState, planState, { isReadOnlyExempt: true }).finally(database.closeConnection);
 }

@@ -27,9 +27,9 @@ export async function loadScenario(services, scenarioName) {
   await writeDemoPhotos(services.photoStore);
   const database = await openDatabase(services);
   try {
-    await database.write(replaceBooths, { descriptions }, { isReadOnlyExempt: true });
+    await database.runMutation(replaceBooths, { descriptions }, { isReadOnlyExempt: true });
   } finally {
-    await database.close();
+    await database.closeConnection();
   }
 }
 

@@ -2,7 +2,7 @@
 // Usage: npm run screenshots -- [scene name prefix ...] [--size small|phone|tablet] [--language en|ko] [--skip-axe]
 //
 // A scene is `{ name, query, run }`. `query` holds the preview's URL options. `run(app)` receives the app driver with
-// `t` (the app's strings), `language` and `capture(name)`.
+// `t` (the app's strings), `language` and `captureScreen(name)`.
 require('@babel/register')({ only: [/[\\/]src[\\/]/], ignore: [/node_modules/] });
 
 const { readdirSync } = require('node:fs');
@@ -44,7 +44,7 @@ async function captureScene({ browser, server, scene, size, language, skipsAxe }
   const problems = collectPageProblems(page, server.url);
   const app = createAppDriver(page);
 
-  async function capture(name) {
+  async function captureScreen(name) {
     await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${size}-${language}`, `${scene.name}-${name}.png`) });
     if (!skipsAxe) problems.push(...(await listAxeViolations(page)).map((violation) => `${name}: ${violation}`));
@@ -52,10 +52,10 @@ async function captureScene({ browser, server, scene, size, language, skipsAxe }
 
   try {
     await app.launch({ ...scene.query, language });
-    await scene.run({ ...app, t: createI18n(language).t, language, capture });
+    await scene.run({ ...app, t: createI18n(language).t, language, captureScreen });
   } catch (error) {
     problems.push(error.message);
-    await capture('failure');
+    await captureScreen('failure');
   }
   await context.close();
   return problems;

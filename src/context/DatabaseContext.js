@@ -20,7 +20,7 @@ export function DatabaseProvider({ LoadingComponent, ErrorComponent, children })
     pendingOutcome.then((outcome) => isCurrent && setOutcome(outcome));
     return () => {
       isCurrent = false;
-      pendingOutcome.then((outcome) => outcome.database?.close());
+      pendingOutcome.then((outcome) => outcome.database?.closeConnection());
     };
   }, [databaseFile, createId, attemptCount]);
 

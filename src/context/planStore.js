@@ -22,7 +22,7 @@ export function createPlanStore({ database, planService, onSnapshot }) {
       nextChangeAt: getNextStatusChangeTime(planState, now),
     };
     // Queries derive read-only booths from the plan, so they reload when it flips.
-    if (previousSnapshot && previousSnapshot.isPaid !== snapshot.isPaid) database.notifySubscribers();
+    if (previousSnapshot && previousSnapshot.isPaid !== snapshot.isPaid) database.notifyChangeListeners();
     previousSnapshot = snapshot;
     onSnapshot(snapshot);
   }
@@ -31,7 +31,7 @@ export function createPlanStore({ database, planService, onSnapshot }) {
     if (sequenceNumber < savedSequenceNumber) return;
     savedSequenceNumber = sequenceNumber;
     const checkedState = { ...storeStatus, checkedAt: Date.now() };
-    planState = await database.write(savePlanState, checkedState, { isReadOnlyExempt: true, isSilent: true });
+    planState = await database.runMutation(savePlanState, checkedState, { isReadOnlyExempt: true, isSilent: true });
     hasCheckFailed = false;
     publishSnapshot();
   }
@@ -50,7 +50,7 @@ export function createPlanStore({ database, planService, onSnapshot }) {
 
   async function loadPlan() {
     // An unreadable cache counts as empty, so that the app still opens and the store can fill it again.
-    planState = await database.read(getPlanState).catch(() => null);
+    planState = await database.runQuery(getPlanState).catch(() => null);
     await refreshPlan();
   }
 

@@ -37,7 +37,7 @@ test('a successful check sets checkedAt to the current time', async () => {
 
   await store.loadPlan();
 
-  expect((await database.read(getPlanState)).checkedAt).toBe(Date.parse('2027-01-17T14:41:00+09:00'));
+  expect((await database.runQuery(getPlanState)).checkedAt).toBe(Date.parse('2027-01-17T14:41:00+09:00'));
 });
 
 test('a failed check leaves checkedAt alone', async () => {
@@ -46,7 +46,7 @@ test('a failed check leaves checkedAt alone', async () => {
 
   await store.loadPlan();
 
-  expect(await database.read(getPlanState)).toMatchObject({ isPaid: true, checkedAt: YESTERDAY });
+  expect(await database.runQuery(getPlanState)).toMatchObject({ isPaid: true, checkedAt: YESTERDAY });
 });
 
 test('a lapsed plan stays lapsed after further checks', async () => {
@@ -68,7 +68,7 @@ test('a slow check that started before a purchase does not overwrite it', async 
   resolveCheck(FREE_STATUS);
   await check;
 
-  expect((await database.read(getPlanState)).isPaid).toBe(true);
+  expect((await database.runQuery(getPlanState)).isPaid).toBe(true);
 });
 
 test('a slow check that started during a purchase does not overwrite it', async () => {
@@ -81,7 +81,7 @@ test('a slow check that started during a purchase does not overwrite it', async 
   resolveCheck(FREE_STATUS);
   await check;
 
-  expect((await database.read(getPlanState)).isPaid).toBe(true);
+  expect((await database.runQuery(getPlanState)).isPaid).toBe(true);
 });
 
 test('a slow check does not overwrite a later check', async () => {
@@ -93,14 +93,14 @@ test('a slow check does not overwrite a later check', async () => {
   resolveFirstCheck(FREE_STATUS);
   await firstCheck;
 
-  expect((await database.read(getPlanState)).isPaid).toBe(true);
+  expect((await database.runQuery(getPlanState)).isPaid).toBe(true);
 });
 
 test('a check that confirms the cached plan reloads no query', async () => {
   const { database, store } = await createStore({ isPaid: true });
   await seedPaidPlan(database, { checkedAt: YESTERDAY });
   const listener = jest.fn();
-  database.subscribe(listener);
+  database.addChangeListener(listener);
 
   await store.loadPlan();
 

@@ -16,12 +16,12 @@ function seedBoothWithSale(soldAt, columns = {}) {
 
 async function getReadOnlyReasonsByName() {
   const rows = await listRows(database, 'booths');
-  const booths = await Promise.all(rows.map((row) => database.read(getBooth, { boothId: row.id })));
+  const booths = await Promise.all(rows.map((row) => database.runQuery(getBooth, { boothId: row.id })));
   return Object.fromEntries(booths.map((booth) => [booth.name, booth.readOnlyReason]));
 }
 
 async function getChangeCount() {
-  const row = await database.read((connection) => connection.getFirst('SELECT total_changes() AS change_count'));
+  const row = await database.runQuery((connection) => connection.getFirst('SELECT total_changes() AS change_count'));
   return row.changeCount;
 }
 
@@ -49,7 +49,7 @@ describe('on the free plan', () => {
     const { boothId } = await seedBoothWithSale(5_000, { name: 'First' });
     await seedBooth(database, { name: 'Second' });
 
-    await database.write(archiveBooth, { boothId });
+    await database.runMutation(archiveBooth, { boothId });
 
     expect(await getReadOnlyReasonsByName()).toEqual({ First: 'archived', Second: null });
   });
@@ -57,7 +57,7 @@ describe('on the free plan', () => {
   test('an archived booth does not count towards the limit', async () => {
     await seedBooth(database, { archived: true });
 
-    expect(await database.read(canActivateBooth)).toBe(true);
+    expect(await database.runQuery(canActivateBooth)).toBe(true);
   });
 });
 
@@ -65,7 +65,7 @@ test('rejects a write to an archived booth on the paid plan', async () => {
   await seedPaidPlan(database);
   const { boothId } = await seedBooth(database, { archived: true });
 
-  const pendingWrite = database.write(updateBooth, { boothId, details: { name: 'Renamed' }, members: [] });
+  const pendingWrite = database.runMutation(updateBooth, { boothId, details: { name: 'Renamed' }, members: [] });
 
   await expect(pendingWrite).rejects.toMatchObject({ code: 'booth_read_only' });
 });
@@ -82,7 +82,7 @@ describe.each(BOOTH_WRITES)('$name in an extra booth', ({ operation, params }) =
     await seedPaidPlan(database);
     const initialChangeCount = await getChangeCount();
 
-    await database.write(operation, { ...seededIds, ...params });
+    await database.runMutation(operation, { ...seededIds, ...params });
 
     expect(await getChangeCount()).toBeGreaterThan(initialChangeCount);
   });
@@ -91,7 +91,7 @@ describe.each(BOOTH_WRITES)('$name in an extra booth', ({ operation, params }) =
     await seedPaidPlan(database, { isPaid: false });
     const initialChangeCount = await getChangeCount();
 
-    const pendingWrite = database.write(operation, { ...seededIds, ...params });
+    const pendingWrite = database.runMutation(operation, { ...seededIds, ...params });
 
     await expect(pendingWrite).rejects.toMatchObject({ code: 'booth_read_only' });
     expect(await getChangeCount()).toBe(initialChangeCount);

@@ -19,7 +19,7 @@ beforeEach(async () => {
 });
 
 function writeCopy(params) {
-  return database.write(copyBooth, params, { isReadOnlyExempt: true });
+  return database.runMutation(copyBooth, params, { isReadOnlyExempt: true });
 }
 
 /** Seeds a booth on the paid plan, copies it, and resolves with the copy's `booth`, `products` and `offers`. */
@@ -28,9 +28,9 @@ async function copySeededBooth(description) {
   const source = await seedBooth(database, description);
   const boothId = await writeCopy({ boothId: source.boothId });
   return {
-    booth: await database.read(getBooth, { boothId }),
-    products: await database.read(listProducts, { boothId }),
-    offers: await database.read(listOffers, { boothId }),
+    booth: await database.runQuery(getBooth, { boothId }),
+    products: await database.runQuery(listProducts, { boothId }),
+    offers: await database.runQuery(listOffers, { boothId }),
   };
 }
 

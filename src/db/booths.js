@@ -55,6 +55,6 @@ export async function deleteBooth(connection, { boothId }) {
      UNION SELECT transfer_qr_photo_name FROM booths WHERE id = ?1 AND transfer_qr_photo_name IS NOT NULL`,
     [boothId],
   );
-  await connection.run('DELETE FROM booths WHERE id = ?', [boothId]);
+  await connection.runStatement('DELETE FROM booths WHERE id = ?', [boothId]);
   return rows.map((row) => row.photoName);
 }

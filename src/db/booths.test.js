@@ -14,13 +14,13 @@ describe('insertBooth', () => {
   test('rejects a second active booth on the free plan', async () => {
     await seedBooth(database);
 
-    await expect(database.write(insertBooth, NEW_BOOTH, EXEMPT)).rejects.toMatchObject({ code: 'booth_limit' });
+    await expect(database.runMutation(insertBooth, NEW_BOOTH, EXEMPT)).rejects.toMatchObject({ code: 'booth_limit' });
   });
 
   test('does not count an archived booth as active', async () => {
     await seedBooth(database, { archived: true });
 
-    await database.write(insertBooth, NEW_BOOTH, EXEMPT);
+    await database.runMutation(insertBooth, NEW_BOOTH, EXEMPT);
 
     expect(await listRows(database, 'booths')).toHaveLength(2);
   });
@@ -29,7 +29,7 @@ describe('insertBooth', () => {
     await seedPaidPlan(database);
     await seedBooth(database);
 
-    await database.write(insertBooth, NEW_BOOTH, EXEMPT);
+    await database.runMutation(insertBooth, NEW_BOOTH, EXEMPT);
 
     expect(await listRows(database, 'booths')).toHaveLength(2);
   });
@@ -38,16 +38,21 @@ describe('insertBooth', () => {
 test('updateBooth keeps the bank details', async () => {
   const { boothId } = await seedBooth(database, { accountNumber: '12-345' });
 
-  await database.write(updateBooth, { ...NEW_BOOTH, boothId });
+  await database.runMutation(updateBooth, { ...NEW_BOOTH, boothId });
 
-  expect(await database.read(getBooth, { boothId })).toMatchObject({ name: 'Paper Garden', accountNumber: '12-345' });
+  expect(await database.runQuery(getBooth, { boothId })).toMatchObject({
+    name: 'Paper Garden',
+    accountNumber: '12-345',
+  });
 });
 
 test('unarchiveBooth rejects a second active booth on the free plan', async () => {
   await seedBooth(database);
   const { boothId } = await seedBooth(database, { archived: true });
 
-  await expect(database.write(unarchiveBooth, { boothId }, EXEMPT)).rejects.toMatchObject({ code: 'booth_limit' });
+  await expect(database.runMutation(unarchiveBooth, { boothId }, EXEMPT)).rejects.toMatchObject({
+    code: 'booth_limit',
+  });
 });
 
 describe('deleteBooth', () => {
@@ -80,7 +85,7 @@ describe('deleteBooth', () => {
     const [otherBoothRow] = await listRows(database, table);
     const { boothId } = await seedBooth(database, BOOTH_WITH_ONE_ROW_PER_TABLE);
 
-    await database.write(deleteBooth, { boothId }, EXEMPT);
+    await database.runMutation(deleteBooth, { boothId }, EXEMPT);
 
     expect(await listRows(database, table)).toEqual([otherBoothRow]);
   });
@@ -88,7 +93,7 @@ describe('deleteBooth', () => {
   test('resolves with the names of the product photos and the transfer QR image', async () => {
     const { boothId } = await seedBooth(database, BOOTH_WITH_ONE_ROW_PER_TABLE);
 
-    const photoNames = await database.write(deleteBooth, { boothId }, EXEMPT);
+    const photoNames = await database.runMutation(deleteBooth, { boothId }, EXEMPT);
 
     expect(photoNames.sort()).toEqual(['qr.jpg', 'sticker.jpg']);
   });

@@ -32,11 +32,14 @@ export async function resumeHeldCart(connection, { boothId, cartId, currentCart 
 }
 
 export function deleteHeldCart(connection, { boothId, cartId }) {
-  return connection.run('DELETE FROM carts WHERE id = ? AND booth_id = ? AND held_at IS NOT NULL', [cartId, boothId]);
+  return connection.runStatement('DELETE FROM carts WHERE id = ? AND booth_id = ? AND held_at IS NOT NULL', [
+    cartId,
+    boothId,
+  ]);
 }
 
 export function deleteCurrentCart(connection, { boothId }) {
-  return connection.run('DELETE FROM carts WHERE booth_id = ? AND held_at IS NULL', [boothId]);
+  return connection.runStatement('DELETE FROM carts WHERE booth_id = ? AND held_at IS NULL', [boothId]);
 }
 
 async function replaceCurrentCart(connection, { boothId, cart, heldAt }) {
@@ -45,7 +48,7 @@ async function replaceCurrentCart(connection, { boothId, cart, heldAt }) {
 
   await connection.insertRows('carts', [{ id: cart.id, boothId, manualDiscount: cart.manualDiscount, heldAt }]);
   // The join skips a product that was deleted after it entered the cart. CROSS keeps the lines as the outer loop.
-  await connection.run(
+  await connection.runStatement(
     `INSERT INTO cart_lines (cart_id, product_id, qty, position)
      SELECT ?, products.id, line.value ->> 'qty', line.key
      FROM json_each(?) AS line CROSS JOIN products ON products.id = line.value ->> 'productId'

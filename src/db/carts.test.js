@@ -25,9 +25,9 @@ function buildCart(id, overrides = {}) {
 }
 
 test('stores the lines in order, with the discount', async () => {
-  await database.write(saveCurrentCart, { boothId, cart: buildCart('first', { manualDiscount: 500 }) });
+  await database.runMutation(saveCurrentCart, { boothId, cart: buildCart('first', { manualDiscount: 500 }) });
 
-  expect(await database.read(getCurrentCart, { boothId })).toMatchObject({
+  expect(await database.runQuery(getCurrentCart, { boothId })).toMatchObject({
     id: 'first',
     lines: LINES,
     manualDiscount: 500,
@@ -35,9 +35,9 @@ test('stores the lines in order, with the discount', async () => {
 });
 
 test('saving an empty cart deletes the stored one', async () => {
-  await database.write(saveCurrentCart, { boothId, cart: buildCart('first') });
+  await database.runMutation(saveCurrentCart, { boothId, cart: buildCart('first') });
 
-  await database.write(saveCurrentCart, { boothId, cart: createCart('second') });
+  await database.runMutation(saveCurrentCart, { boothId, cart: createCart('second') });
 
   expect(await listRows(database, 'carts')).toEqual([]);
 });
@@ -45,39 +45,43 @@ test('saving an empty cart deletes the stored one', async () => {
 test('skips the line of a product that no longer exists', async () => {
   const cart = buildCart('first', { lines: [{ productId: 'deleted', qty: 1 }, ...LINES] });
 
-  await database.write(saveCurrentCart, { boothId, cart });
+  await database.runMutation(saveCurrentCart, { boothId, cart });
 
-  expect((await database.read(getCurrentCart, { boothId })).lines).toEqual(LINES);
+  expect((await database.runQuery(getCurrentCart, { boothId })).lines).toEqual(LINES);
 });
 
 test("does not return another booth's cart", async () => {
   const otherBooth = await seedBooth(database, { archived: true });
-  await database.write(saveCurrentCart, { boothId, cart: buildCart('first') });
+  await database.runMutation(saveCurrentCart, { boothId, cart: buildCart('first') });
 
-  expect(await database.read(getCurrentCart, { boothId: otherBooth.boothId })).toBeNull();
+  expect(await database.runQuery(getCurrentCart, { boothId: otherBooth.boothId })).toBeNull();
 });
 
 test('lists held carts oldest first', async () => {
-  await database.write(holdCurrentCart, { boothId, cart: buildCart('older') });
+  await database.runMutation(holdCurrentCart, { boothId, cart: buildCart('older') });
   jest.advanceTimersByTime(1_000);
-  await database.write(holdCurrentCart, { boothId, cart: buildCart('newer') });
+  await database.runMutation(holdCurrentCart, { boothId, cart: buildCart('newer') });
 
-  expect(await database.read(listHeldCarts, { boothId })).toMatchObject([{ id: 'older' }, { id: 'newer' }]);
+  expect(await database.runQuery(listHeldCarts, { boothId })).toMatchObject([{ id: 'older' }, { id: 'newer' }]);
 });
 
 test('resuming exchanges the held cart for the current one', async () => {
-  await database.write(holdCurrentCart, { boothId, cart: buildCart('first') });
+  await database.runMutation(holdCurrentCart, { boothId, cart: buildCart('first') });
 
-  const cart = await database.write(resumeHeldCart, { boothId, cartId: 'first', currentCart: buildCart('second') });
+  const cart = await database.runMutation(resumeHeldCart, {
+    boothId,
+    cartId: 'first',
+    currentCart: buildCart('second'),
+  });
 
   expect(cart.id).toBe('first');
-  expect(await database.read(listHeldCarts, { boothId })).toMatchObject([{ id: 'second' }]);
+  expect(await database.runQuery(listHeldCarts, { boothId })).toMatchObject([{ id: 'second' }]);
 });
 
 test('resuming a missing cart rejects and holds nothing', async () => {
   const params = { boothId, cartId: 'missing', currentCart: buildCart('first') };
 
-  await expect(database.write(resumeHeldCart, params)).rejects.toMatchObject({ code: 'cart_missing' });
+  await expect(database.runMutation(resumeHeldCart, params)).rejects.toMatchObject({ code: 'cart_missing' });
 
-  expect(await database.read(listHeldCarts, { boothId })).toEqual([]);
+  expect(await database.runQuery(listHeldCarts, { boothId })).toEqual([]);
 });

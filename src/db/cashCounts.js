@@ -39,7 +39,7 @@ export async function getCashDay(connection, { boothId, day }) {
 
 /** Sets the float of `day` and keeps its count. */
 export function saveCashFloat(connection, { boothId, day, cashFloat }) {
-  return connection.run(
+  return connection.runStatement(
     `INSERT INTO cash_counts (booth_id, day, cash_float) VALUES (?, ?, ?)
      ON CONFLICT DO UPDATE SET cash_float = excluded.cash_float`,
     [boothId, day, cashFloat],
@@ -48,7 +48,7 @@ export function saveCashFloat(connection, { boothId, day, cashFloat }) {
 
 /** Sets the count of `day` and keeps its float. A null `countedTotal` clears the count. */
 export function saveCashCount(connection, { boothId, day, countedTotal, denominationCounts }) {
-  return connection.run(
+  return connection.runStatement(
     `INSERT INTO cash_counts (booth_id, day, cash_float, counted_total, denomination_counts) VALUES (?, ?, 0, ?, ?)
      ON CONFLICT DO UPDATE
        SET counted_total = excluded.counted_total, denomination_counts = excluded.denomination_counts`,

@@ -8,9 +8,9 @@ async function seedCashBooth(description) {
   const database = await openTestDatabase();
   const { boothId } = await seedBooth(database, { products: [{ name: 'Tote', price: 18_000 }], ...description });
   return {
-    listCashDays: async () => (await database.read(getCashCountOverview, { boothId, today: TODAY })).cashDays,
-    readToday: () => database.read(getCashDay, { boothId, day: TODAY }),
-    writeToday: (operation, params) => database.write(operation, { boothId, day: TODAY, ...params }),
+    listCashDays: async () => (await database.runQuery(getCashCountOverview, { boothId, today: TODAY })).cashDays,
+    readToday: () => database.runQuery(getCashDay, { boothId, day: TODAY }),
+    writeToday: (operation, params) => database.runMutation(operation, { boothId, day: TODAY, ...params }),
   };
 }
 

@@ -20,7 +20,7 @@ export function createConnection(handle, createId) {
   }
 
   /** Resolves with the number of changed rows. */
-  async function run(sql, params = []) {
+  async function runStatement(sql, params = []) {
     const result = await handle.runAsync(sql, validateParams(sql, params)).catch(throwTranslatedError);
     return result.changes;
   }
@@ -43,7 +43,10 @@ export function createConnection(handle, createId) {
     const rowPlaceholder = `(${keys.map(() => '?').join(', ')})`;
     for (const chunk of splitIntoChunks(rows, MAX_ROWS_PER_INSERT)) {
       const params = chunk.flatMap((row) => keys.map((key) => row[key]));
-      await run(`INSERT INTO ${table} (${columns}) VALUES ${chunk.map(() => rowPlaceholder).join(', ')}`, params);
+      await runStatement(
+        `INSERT INTO ${table} (${columns}) VALUES ${chunk.map(() => rowPlaceholder).join(', ')}`,
+        params,
+      );
     }
   }
 
@@ -51,7 +54,7 @@ export function createConnection(handle, createId) {
     const assignments = listEqualities(changes).join(', ');
     const conditions = listEqualities(filter).join(' AND ');
     const params = [...Object.values(changes), ...Object.values(filter)];
-    return run(`UPDATE ${table} SET ${assignments} WHERE ${conditions}`, params);
+    return runStatement(`UPDATE ${table} SET ${assignments} WHERE ${conditions}`, params);
   }
 
   async function runTransaction(operation) {
@@ -67,7 +70,7 @@ export function createConnection(handle, createId) {
     }
   }
 
-  return { createId, executeScript, run, getAll, getFirst, insertRows, updateRows, runTransaction };
+  return { createId, executeScript, runStatement, getAll, getFirst, insertRows, updateRows, runTransaction };
 }
 
 function throwTranslatedError(error) {

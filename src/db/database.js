@@ -33,37 +33,37 @@ function createDatabase(connection, handle) {
   const listeners = new Set();
   const enqueueTask = createTaskQueue();
 
-  function read(operation, params = {}) {
+  function runQuery(operation, params = {}) {
     return enqueueTask(() => operation(connection, params));
   }
 
   /**
-   * Runs `operation` in a transaction, then notifies subscribers unless `isSilent`.
+   * Runs `operation` in a transaction, then notifies the change listeners unless `isSilent`.
    * Rejects when the booth `params.boothId` is read-only, unless `isReadOnlyExempt`.
    */
-  async function write(operation, params = {}, { isReadOnlyExempt = false, isSilent = false } = {}) {
+  async function runMutation(operation, params = {}, { isReadOnlyExempt = false, isSilent = false } = {}) {
     const result = await enqueueTask(() =>
       connection.runTransaction(async () => {
         if (!isReadOnlyExempt) await assertBoothWritable(connection, params.boothId);
         return operation(connection, params);
       }),
     );
-    if (!isSilent) notifySubscribers();
+    if (!isSilent) notifyChangeListeners();
     return result;
   }
 
-  function subscribe(listener) {
+  function addChangeListener(listener) {
     listeners.add(listener);
     return () => listeners.delete(listener);
   }
 
-  function notifySubscribers() {
+  function notifyChangeListeners() {
     listeners.forEach((listener) => listener());
   }
 
-  function close() {
+  function closeConnection() {
     return enqueueTask(() => handle.closeAsync());
   }
 
-  return { read, write, subscribe, notifySubscribers, close };
+  return { runQuery, runMutation, addChangeListener, notifyChangeListeners, closeConnection };
 }

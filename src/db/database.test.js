@@ -20,7 +20,9 @@ async function openSeededDatabase(databaseFile) {
 test('rolls back a write whose operation throws', async () => {
   const { database, boothId } = await openSeededDatabase();
 
-  await expect(database.write(renameBoothAndFail, { boothId, name: 'Renamed' })).rejects.toThrow('operation failed');
+  await expect(database.runMutation(renameBoothAndFail, { boothId, name: 'Renamed' })).rejects.toThrow(
+    'operation failed',
+  );
 
   expect(await listRows(database, 'booths')).toMatchObject([{ name: 'Original' }]);
 });
@@ -29,8 +31,8 @@ test('keeps a write that overlaps a failing one', async () => {
   const { database, boothId } = await openSeededDatabase();
 
   await Promise.allSettled([
-    database.write(renameBooth, { boothId, name: 'Kept' }),
-    database.write(renameBoothAndFail, { boothId, name: 'Rolled back' }),
+    database.runMutation(renameBooth, { boothId, name: 'Kept' }),
+    database.runMutation(renameBoothAndFail, { boothId, name: 'Rolled back' }),
   ]);
 
   expect(await listRows(database, 'booths')).toMatchObject([{ name: 'Kept' }]);
@@ -41,7 +43,7 @@ test('reports a full disk at COMMIT as storage_full', async () => {
   const { database, boothId } = await openSeededDatabase(databaseFile);
   databaseFile.failStatement(/COMMIT/);
 
-  await expect(database.write(renameBooth, { boothId, name: 'Renamed' })).rejects.toMatchObject({
+  await expect(database.runMutation(renameBooth, { boothId, name: 'Renamed' })).rejects.toMatchObject({
     code: 'storage_full',
   });
 });
@@ -49,12 +51,12 @@ test('reports a full disk at COMMIT as storage_full', async () => {
 test.each([
   [{}, 1],
   [{ isSilent: true }, 0],
-])('a write with options %j notifies subscribers %d times', async (options, expectedCallCount) => {
+])('a write with options %j notifies listeners %d times', async (options, expectedCallCount) => {
   const { database, boothId } = await openSeededDatabase();
   const listener = jest.fn();
-  database.subscribe(listener);
+  database.addChangeListener(listener);
 
-  await database.write(renameBooth, { boothId, name: 'Renamed' }, options);
+  await database.runMutation(renameBooth, { boothId, name: 'Renamed' }, options);
 
   expect(listener).toHaveBeenCalledTimes(expectedCallCount);
 });
@@ -62,13 +64,13 @@ test.each([
 test('rejects an undefined parameter instead of storing NULL', async () => {
   const { database, boothId } = await openSeededDatabase();
 
-  await expect(database.write(renameBooth, { boothId })).rejects.toThrow('params[0] is undefined');
+  await expect(database.runMutation(renameBooth, { boothId })).rejects.toThrow('params[0] is undefined');
 });
 
 test('stores SQL in a name as text', async () => {
   const { database, boothId } = await openSeededDatabase();
 
-  await database.write(renameBooth, { boothId, name: "'; DROP TABLE sales; --" });
+  await database.runMutation(renameBooth, { boothId, name: "'; DROP TABLE sales; --" });
 
   expect(await listRows(database, 'booths')).toMatchObject([{ name: "'; DROP TABLE sales; --" }]);
 });
@@ -77,15 +79,15 @@ test('enforces foreign keys', async () => {
   const { database, boothId } = await openSeededDatabase();
   const member = { id: 'member', boothId: 'missing', name: 'Mina', sharePercent: 0, position: 0 };
 
-  await expect(database.write((connection) => connection.insertRows('members', [member]), { boothId })).rejects.toThrow(
-    'FOREIGN KEY',
-  );
+  await expect(
+    database.runMutation((connection) => connection.insertRows('members', [member]), { boothId }),
+  ).rejects.toThrow('FOREIGN KEY');
 });
 
 test('has an index that starts with each foreign key', async () => {
   const database = await openTestDatabase();
 
-  const unindexedKeys = await database.read((connection) =>
+  const unindexedKeys = await database.runQuery((connection) =>
     connection.getAll(`
       SELECT tables.name, keys.[from] FROM sqlite_schema AS tables, pragma_foreign_key_list(tables.name) AS keys
       EXCEPT
@@ -100,7 +102,7 @@ test('has an index that starts with each foreign key', async () => {
 test('the test driver binds numbers as the platform does', async () => {
   const database = await openTestDatabase();
 
-  const { boundType } = await database.read((connection) =>
+  const { boundType } = await database.runQuery((connection) =>
     connection.getFirst('SELECT typeof(?) AS bound_type', [50]),
   );
 

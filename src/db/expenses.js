@@ -27,5 +27,5 @@ export function updateExpense(connection, { boothId, expenseId, label, amount, p
 }
 
 export function deleteExpense(connection, { boothId, expenseId }) {
-  return connection.run('DELETE FROM expenses WHERE id = ? AND booth_id = ?', [expenseId, boothId]);
+  return connection.runStatement('DELETE FROM expenses WHERE id = ? AND booth_id = ?', [expenseId, boothId]);
 }

@@ -49,5 +49,5 @@ async function deleteMember(connection, { id, name, removalBlocker }) {
       details: { name },
     });
   }
-  await connection.run('DELETE FROM members WHERE id = ?', [id]);
+  await connection.runStatement('DELETE FROM members WHERE id = ?', [id]);
 }

@@ -22,9 +22,9 @@ test('updates stored members in their given position and inserts new ones', asyn
     { id: storedMembers[0].id, name: 'Kim Mina', sharePercent: 70 },
   ];
 
-  await database.write(saveMembers, { boothId, members });
+  await database.runMutation(saveMembers, { boothId, members });
 
-  expect((await database.read(getBooth, { boothId })).members).toMatchObject([
+  expect((await database.runQuery(getBooth, { boothId })).members).toMatchObject([
     { name: 'Jun', sharePercent: 30 },
     { id: storedMembers[0].id, name: 'Kim Mina', sharePercent: 70 },
   ]);
@@ -33,7 +33,7 @@ test('updates stored members in their given position and inserts new ones', asyn
 test('makes the products of a removed member shared', async () => {
   const { boothId } = await seedBooth(database, BOOTH_WITH_OWNER);
 
-  await database.write(saveMembers, { boothId, members: [] });
+  await database.runMutation(saveMembers, { boothId, members: [] });
 
   expect(await listRows(database, 'products')).toMatchObject([{ name: 'Sticker', ownerMemberId: null }]);
 });
@@ -46,7 +46,7 @@ test.each([
 ])('rejects removing a member who %s', async (_description, rows, expectedCode) => {
   const { boothId } = await seedBooth(database, { ...BOOTH_WITH_OWNER, ...rows });
 
-  await expect(database.write(saveMembers, { boothId, members: [] })).rejects.toMatchObject({
+  await expect(database.runMutation(saveMembers, { boothId, members: [] })).rejects.toMatchObject({
     code: expectedCode,
     details: { name: 'Mina' },
   });
@@ -55,7 +55,7 @@ test.each([
 test('stores 50 members', async () => {
   const { boothId } = await seedBooth(database);
 
-  await database.write(saveMembers, { boothId, members: buildNewMembers(50) });
+  await database.runMutation(saveMembers, { boothId, members: buildNewMembers(50) });
 
   expect(await listRows(database, 'members')).toHaveLength(50);
 });
@@ -63,7 +63,7 @@ test('stores 50 members', async () => {
 test('rejects 51 members', async () => {
   const { boothId } = await seedBooth(database);
 
-  const pendingWrite = database.write(saveMembers, { boothId, members: buildNewMembers(51) });
+  const pendingWrite = database.runMutation(saveMembers, { boothId, members: buildNewMembers(51) });
 
   await expect(pendingWrite).rejects.toMatchObject({ code: 'member_limit' });
 });

@@ -17,9 +17,8 @@ export async function listMoneyHolders(connection, { boothId }) {
 }
 
 export function saveMoneyHolder(connection, { boothId, method, holderMemberId }) {
-  return connection.run('INSERT OR REPLACE INTO money_holders (booth_id, method, holder_member_id) VALUES (?, ?, ?)', [
-    boothId,
-    method,
-    holderMemberId,
-  ]);
+  return connection.runStatement(
+    'INSERT OR REPLACE INTO money_holders (booth_id, method, holder_member_id) VALUES (?, ?, ?)',
+    [boothId, method, holderMemberId],
+  );
 }

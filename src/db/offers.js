@@ -44,18 +44,18 @@ export async function saveOffer(connection, { boothId, offerId, offer }) {
   else await connection.insertRows('offers', [{ id, boothId, name, kind, price, createdAt: Date.now() }]);
 
   const tierRows = tiers.map((tier) => ({ offerId: id, qty: tier.qty, price: tier.price }));
-  await connection.run('DELETE FROM offer_tiers WHERE offer_id = ?', [id]);
+  await connection.runStatement('DELETE FROM offer_tiers WHERE offer_id = ?', [id]);
   await connection.insertRows('offer_tiers', tierRows);
   await replaceOfferProducts(connection, { boothId, offerId: id, productIds });
 }
 
 export function deleteOffer(connection, { boothId, offerId }) {
-  return connection.run('DELETE FROM offers WHERE id = ? AND booth_id = ?', [offerId, boothId]);
+  return connection.runStatement('DELETE FROM offers WHERE id = ? AND booth_id = ?', [offerId, boothId]);
 }
 
 async function replaceOfferProducts(connection, { boothId, offerId, productIds }) {
   await connection.updateRows('products', { offerId: null }, { boothId, offerId });
-  const assignedCount = await connection.run(
+  const assignedCount = await connection.runStatement(
     `UPDATE products SET offer_id = ?
      WHERE booth_id = ? AND offer_id IS NULL AND id IN (SELECT value FROM json_each(?))`,
     [offerId, boothId, JSON.stringify(productIds)],

@@ -20,24 +20,24 @@ test('lists a new offer after the existing ones', async () => {
   const { database, boothId, offerId, productIds } = await seedStickerOffer();
   const offer = buildBundle(productIds.slice(1));
 
-  await database.write(saveOffer, { boothId, offer });
+  await database.runMutation(saveOffer, { boothId, offer });
 
-  expect(await database.read(listOffers, { boothId })).toMatchObject([{ id: offerId }, offer]);
+  expect(await database.runQuery(listOffers, { boothId })).toMatchObject([{ id: offerId }, offer]);
 });
 
 test('replaces the kind, tiers and products of an edited offer', async () => {
   const { database, boothId, offerId, productIds } = await seedStickerOffer();
   const offer = buildBundle(productIds.slice(1));
 
-  await database.write(saveOffer, { boothId, offerId, offer });
+  await database.runMutation(saveOffer, { boothId, offerId, offer });
 
-  expect(await database.read(listOffers, { boothId })).toMatchObject([offer]);
+  expect(await database.runQuery(listOffers, { boothId })).toMatchObject([offer]);
 });
 
 test('refuses a product that is in another offer', async () => {
   const { database, boothId, productIds } = await seedStickerOffer();
 
-  const write = database.write(saveOffer, { boothId, offer: buildBundle(productIds) });
+  const write = database.runMutation(saveOffer, { boothId, offer: buildBundle(productIds) });
 
   await expect(write).rejects.toMatchObject({ code: 'offer_product_taken' });
   expect(await listRows(database, 'offers')).toHaveLength(1);
@@ -46,7 +46,7 @@ test('refuses a product that is in another offer', async () => {
 test('deleting an offer keeps its products', async () => {
   const { database, boothId, offerId } = await seedStickerOffer();
 
-  await database.write(deleteOffer, { boothId, offerId });
+  await database.runMutation(deleteOffer, { boothId, offerId });
 
   expect(await listRows(database, 'products')).toMatchObject([{ name: 'Sticker', offerId: null }, {}, {}]);
 });

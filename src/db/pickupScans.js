@@ -12,7 +12,7 @@ export async function insertPickupScan(connection, { boothId, code }) {
   }
 
   const rawCode = escapeNulCharacters(code);
-  const insertedCount = await connection.run(
+  const insertedCount = await connection.runStatement(
     `INSERT INTO pickup_scans (id, booth_id, raw_code, scanned_at, status) VALUES (?, ?, ?, ?, 'pending')
      ON CONFLICT (booth_id, raw_code) DO NOTHING`,
     [connection.createId(), boothId, rawCode, Date.now()],
@@ -52,5 +52,5 @@ export function updatePickupScan(connection, { boothId, pickupId, handedAt, note
 }
 
 export function deletePickupScan(connection, { boothId, pickupId }) {
-  return connection.run('DELETE FROM pickup_scans WHERE id = ? AND booth_id = ?', [pickupId, boothId]);
+  return connection.runStatement('DELETE FROM pickup_scans WHERE id = ? AND booth_id = ?', [pickupId, boothId]);
 }

@@ -9,7 +9,7 @@ beforeEach(async () => {
 });
 
 function insertCode(boothId, code) {
-  return database.write(insertPickupScan, { boothId, code });
+  return database.runMutation(insertPickupScan, { boothId, code });
 }
 
 async function listStoredCodes() {
@@ -100,7 +100,7 @@ describe('listPickupScans', () => {
     await seedBooth(database, { pickups: [{ rawCode: 'ORDER-OF-ANOTHER-BOOTH' }] });
     const { boothId } = await seedBooth(database, { pickups: PICKUPS });
     const params = { boothId, statusFilter: 'all', searchText: '', limit: 10, ...criteria };
-    const { pickups, counts } = await database.read(listPickupScans, params);
+    const { pickups, counts } = await database.runQuery(listPickupScans, params);
     return { codes: pickups.map((pickup) => pickup.rawCode), counts };
   }
 
@@ -131,7 +131,7 @@ test.each([
   const { pickups } = await seedBooth(database, { pickups: [{ rawCode: 'X' }] });
   const { boothId } = await seedBooth(database);
 
-  await database.write(operation, { boothId, pickupId: pickups[0].id, handedAt: 5_000, note: 'Changed' });
+  await database.runMutation(operation, { boothId, pickupId: pickups[0].id, handedAt: 5_000, note: 'Changed' });
 
   expect(await listRows(database, 'pickup_scans')).toEqual(pickups);
 });

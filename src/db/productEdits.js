@@ -37,9 +37,9 @@ export async function deleteProduct(connection, { boothId, productId }) {
       { id: productId },
     );
   } else {
-    await connection.run('DELETE FROM products WHERE id = ?', [productId]);
+    await connection.runStatement('DELETE FROM products WHERE id = ?', [productId]);
   }
-  if (dependentOffer) await connection.run('DELETE FROM offers WHERE id = ?', [dependentOffer.id]);
+  if (dependentOffer) await connection.runStatement('DELETE FROM offers WHERE id = ?', [dependentOffer.id]);
 }
 
 // `hasSales` counts voided sales too.

@@ -8,7 +8,7 @@ const MULTI_BUY = { kind: 'multi_buy', tiers: [{ qty: 3, price: 2_500 }] };
 async function seedAndDelete(description) {
   const database = await openTestDatabase();
   const { boothId, products } = await seedBooth(database, { products: [{ name: 'Sticker' }], ...description });
-  await database.write(deleteProduct, { boothId, productId: products[0].id });
+  await database.runMutation(deleteProduct, { boothId, productId: products[0].id });
   return database;
 }
 
@@ -64,7 +64,7 @@ describe('deleteProduct', () => {
     const { products } = await seedBooth(database, { archived: true, products: [{ name: 'Sticker' }] });
     const { boothId } = await seedBooth(database);
 
-    const pendingDelete = database.write(deleteProduct, { boothId, productId: products[0].id });
+    const pendingDelete = database.runMutation(deleteProduct, { boothId, productId: products[0].id });
 
     await expect(pendingDelete).rejects.toMatchObject({ code: 'product_missing' });
   });
@@ -83,7 +83,7 @@ describe('updateProduct', () => {
     });
     const fields = { ...products[0], ownerMemberId: null };
 
-    await database.write(updateProduct, { boothId, productId: products[0].id, fields, movesPastSales: true });
+    await database.runMutation(updateProduct, { boothId, productId: products[0].id, fields, movesPastSales: true });
 
     expect(await listRows(database, 'sale_lines')).toMatchObject([
       { nameSnapshot: 'Sticker', ownerMemberIdSnapshot: null },

@@ -16,7 +16,7 @@ test('adds one member for all the rows of a new owner', async () => {
   const database = await openTestDatabase();
   const { boothId } = await seedBooth(database, { members: [{ name: 'Mina', sharePercent: 100 }] });
 
-  await database.write(importProducts, { boothId, rows: [NEW_MEMBER_ROW, NEW_MEMBER_ROW] });
+  await database.runMutation(importProducts, { boothId, rows: [NEW_MEMBER_ROW, NEW_MEMBER_ROW] });
 
   const members = await listRows(database, 'members');
   expect(members).toMatchObject([{ name: 'Mina' }, { name: 'Hana', sharePercent: 0, position: 1 }]);
@@ -26,12 +26,12 @@ test('adds one member for all the rows of a new owner', async () => {
 test('adds nothing when the database fills up partway', async () => {
   const database = await openTestDatabase();
   const { boothId } = await seedBooth(database);
-  await database.read(async (connection) => {
+  await database.runQuery(async (connection) => {
     const { pageCount } = await connection.getFirst('PRAGMA page_count');
     await connection.executeScript(`PRAGMA max_page_count = ${pageCount + 50}`);
   });
 
-  const write = database.write(importProducts, { boothId, rows: Array(2_000).fill(NEW_MEMBER_ROW) });
+  const write = database.runMutation(importProducts, { boothId, rows: Array(2_000).fill(NEW_MEMBER_ROW) });
 
   await expect(write).rejects.toMatchObject({ code: 'storage_full' });
   expect(await listRows(database, 'products')).toEqual([]);

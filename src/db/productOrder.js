@@ -8,7 +8,7 @@ export async function moveProduct(connection, { boothId, productId, toIndex }) {
   const { position: fromPosition } = await getProductRow(connection, { boothId, productId });
   const toPosition = await getPositionAtIndex(connection, boothId, toIndex);
 
-  await connection.run(
+  await connection.runStatement(
     `UPDATE products SET position = position + ?
      WHERE booth_id = ? AND id <> ? AND position BETWEEN ? AND ? AND deleted_at IS NULL`,
     [

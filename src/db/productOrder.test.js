@@ -18,9 +18,9 @@ async function openGrid() {
   return {
     moveByName(name, toIndex) {
       const productId = products.find((product) => product.name === name).id;
-      return database.write(moveProduct, { boothId, productId, toIndex });
+      return database.runMutation(moveProduct, { boothId, productId, toIndex });
     },
-    listNames: async () => (await database.read(listProducts, { boothId })).map((product) => product.name),
+    listNames: async () => (await database.runQuery(listProducts, { boothId })).map((product) => product.name),
   };
 }
 

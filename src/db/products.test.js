@@ -7,8 +7,8 @@ async function openBooth(description) {
   const database = await openTestDatabase();
   const { boothId } = await seedBooth(database, description);
   return {
-    appendProducts: (products) => database.write(insertProducts, { boothId, products }),
-    readProducts: () => database.read(listProducts, { boothId }),
+    appendProducts: (products) => database.runMutation(insertProducts, { boothId, products }),
+    readProducts: () => database.runQuery(listProducts, { boothId }),
   };
 }
 

@@ -15,7 +15,7 @@ const SALES = [
 async function readTimeline(sales, filter) {
   const database = await openTestDatabase();
   const { boothId } = await seedBooth(database, { products: PRODUCTS, sales });
-  return database.read(getRevenueTimeline, { boothId, ...filter });
+  return database.runQuery(getRevenueTimeline, { boothId, ...filter });
 }
 
 test('accumulates the sale totals in time order', async () => {

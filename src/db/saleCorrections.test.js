@@ -22,18 +22,18 @@ describe('voidSale', () => {
   test('restores the stock once when a sale is voided twice', async () => {
     const saleKey = await seedSale({ qty: 3 });
 
-    await database.write(voidSale, saleKey);
-    await database.write(voidSale, saleKey);
+    await database.runMutation(voidSale, saleKey);
+    await database.runMutation(voidSale, saleKey);
 
-    expect(await database.read(listProducts, saleKey)).toMatchObject([{ initialStock: 15, soldQty: 0 }]);
+    expect(await database.runQuery(listProducts, saleKey)).toMatchObject([{ initialStock: 15, soldQty: 0 }]);
   });
 
   test('keeps the time of the first void', async () => {
     const saleKey = await seedSale();
-    await database.write(voidSale, saleKey);
+    await database.runMutation(voidSale, saleKey);
     jest.advanceTimersByTime(60_000);
 
-    await database.write(voidSale, saleKey);
+    await database.runMutation(voidSale, saleKey);
 
     expect(await listRows(database, 'sales')).toMatchObject([{ voidedAt: Date.parse('2027-01-17T14:41:00+09:00') }]);
   });
@@ -43,9 +43,9 @@ describe('correctPaymentMethod', () => {
   test('moves the revenue of a 12,000 cash sale to the transfer total', async () => {
     const saleKey = await seedSale({ method: 'cash', received: 50_000 });
 
-    await database.write(correctPaymentMethod, { ...saleKey, method: 'transfer' });
+    await database.runMutation(correctPaymentMethod, { ...saleKey, method: 'transfer' });
 
-    expect(await database.read(listMethodTotals, saleKey)).toEqual([
+    expect(await database.runQuery(listMethodTotals, saleKey)).toEqual([
       { method: 'cash', saleCount: 0, revenue: 0 },
       { method: 'transfer', saleCount: 1, revenue: 12_000 },
       { method: 'card_external', saleCount: 0, revenue: 0 },
@@ -55,7 +55,7 @@ describe('correctPaymentMethod', () => {
   test('records a correction to cash as exact, up to the cash cap', async () => {
     const saleKey = await seedSale({ method: 'transfer', price: 10_000_000 });
 
-    await database.write(correctPaymentMethod, { ...saleKey, method: 'cash' });
+    await database.runMutation(correctPaymentMethod, { ...saleKey, method: 'cash' });
 
     expect(await listRows(database, 'sales')).toMatchObject([{ method: 'cash', received: 10_000_000, change: 0 }]);
   });
@@ -63,7 +63,7 @@ describe('correctPaymentMethod', () => {
   test('rejects cash for a total above the cash cap', async () => {
     const saleKey = await seedSale({ method: 'transfer', price: 5_000_001, qty: 2 });
 
-    const pendingWrite = database.write(correctPaymentMethod, { ...saleKey, method: 'cash' });
+    const pendingWrite = database.runMutation(correctPaymentMethod, { ...saleKey, method: 'cash' });
 
     await expect(pendingWrite).rejects.toMatchObject({ code: 'cash_total_limit' });
   });
@@ -71,7 +71,7 @@ describe('correctPaymentMethod', () => {
   test('keeps received and change when a cash sale stays cash', async () => {
     const saleKey = await seedSale({ method: 'cash', received: 50_000 });
 
-    await database.write(correctPaymentMethod, { ...saleKey, method: 'cash' });
+    await database.runMutation(correctPaymentMethod, { ...saleKey, method: 'cash' });
 
     expect(await listRows(database, 'sales')).toMatchObject([{ received: 50_000, change: 38_000 }]);
   });
@@ -79,7 +79,7 @@ describe('correctPaymentMethod', () => {
   test('leaves a voided sale unchanged', async () => {
     const saleKey = await seedSale({ method: 'cash', status: 'voided' });
 
-    await database.write(correctPaymentMethod, { ...saleKey, method: 'transfer' });
+    await database.runMutation(correctPaymentMethod, { ...saleKey, method: 'transfer' });
 
     expect(await listRows(database, 'sales')).toMatchObject([{ method: 'cash' }]);
   });
@@ -88,7 +88,7 @@ describe('correctPaymentMethod', () => {
     const { saleId } = await seedSale({ method: 'cash' });
     const { boothId } = await seedSale({ method: 'cash' });
 
-    await database.write(correctPaymentMethod, { boothId, saleId, method: 'transfer' });
+    await database.runMutation(correctPaymentMethod, { boothId, saleId, method: 'transfer' });
 
     expect(await listRows(database, 'sales')).toMatchObject([{ method: 'cash' }, { method: 'cash' }]);
   });

@@ -18,7 +18,7 @@ async function seedSales(timestampsById) {
 }
 
 function readPage(params) {
-  return database.read(getSalePage, { day: null, limit: 2, ...params });
+  return database.runQuery(getSalePage, { day: null, limit: 2, ...params });
 }
 
 test('the first page has the newest sales and reports that more follow', async () => {
@@ -72,7 +72,7 @@ test('gives each sale its lines in cart order', async () => {
 test('reads a page through indexes, without scanning or sorting a table', async () => {
   const planSteps = [];
 
-  await database.read((connection) => {
+  await database.runQuery((connection) => {
     async function explainQuery(sql, params) {
       planSteps.push(...(await connection.getAll(`EXPLAIN QUERY PLAN ${sql}`, params)));
       return [];

@@ -10,7 +10,7 @@ async function readTotals(description, day = null) {
   const database = await openTestDatabase();
   await seedBooth(database, { name: 'Other booth', products: [STICKER], sales: [{ lines: STICKER_LINES }] });
   const { boothId } = await seedBooth(database, { products: [STICKER], ...description });
-  return database.read(getSaleTotals, { boothId, day });
+  return database.runQuery(getSaleTotals, { boothId, day });
 }
 
 test('is 0 for a booth without sales, whatever another booth sold', async () => {

@@ -18,7 +18,7 @@ async function prepareSale(boothOverrides = {}) {
 test('stores the discounted total and the change', async () => {
   const { database, params } = await prepareSale();
 
-  await database.write(insertSale, params);
+  await database.runMutation(insertSale, params);
 
   expect(await listRows(database, 'sales')).toMatchObject([
     { id: 'sale', total: 8_000, received: 10_000, change: 2_000, status: 'completed' },
@@ -28,7 +28,7 @@ test('stores the discounted total and the change', async () => {
 test("copies the product's name and owner into the line", async () => {
   const { database, memberId, params } = await prepareSale();
 
-  await database.write(insertSale, params);
+  await database.runMutation(insertSale, params);
 
   expect(await listRows(database, 'sale_lines')).toMatchObject([
     { nameSnapshot: 'Sticker', ownerMemberIdSnapshot: memberId, unitPrice: 3_000, qty: 3, discount: 1_000 },
@@ -38,7 +38,7 @@ test("copies the product's name and owner into the line", async () => {
 test.each(['transfer', 'card_external'])('stores no received amount or change for %s', async (method) => {
   const { database, params } = await prepareSale();
 
-  await database.write(insertSale, { ...params, method });
+  await database.runMutation(insertSale, { ...params, method });
 
   expect(await listRows(database, 'sales')).toMatchObject([{ method, received: null, change: null }]);
 });
@@ -46,17 +46,17 @@ test.each(['transfer', 'card_external'])('stores no received amount or change fo
 test('stores one sale for two concurrent writes of the same id', async () => {
   const { database, params } = await prepareSale();
 
-  await Promise.all([database.write(insertSale, params), database.write(insertSale, params)]);
+  await Promise.all([database.runMutation(insertSale, params), database.runMutation(insertSale, params)]);
 
   expect(await listRows(database, 'sale_lines')).toHaveLength(1);
 });
 
 test('deletes the current cart and keeps held carts', async () => {
   const { database, boothId, line, params } = await prepareSale();
-  await database.write(holdCurrentCart, { boothId, cart: changeLineQty(createCart('held'), line.productId, 1) });
-  await database.write(saveCurrentCart, { boothId, cart: changeLineQty(createCart('sale'), line.productId, 3) });
+  await database.runMutation(holdCurrentCart, { boothId, cart: changeLineQty(createCart('held'), line.productId, 1) });
+  await database.runMutation(saveCurrentCart, { boothId, cart: changeLineQty(createCart('sale'), line.productId, 3) });
 
-  await database.write(insertSale, params);
+  await database.runMutation(insertSale, params);
 
   expect(await listRows(database, 'carts')).toMatchObject([{ id: 'held' }]);
 });
@@ -64,13 +64,13 @@ test('deletes the current cart and keeps held carts', async () => {
 test('rejects a sale without lines', async () => {
   const { database, params } = await prepareSale();
 
-  await expect(database.write(insertSale, { ...params, lines: [] })).rejects.toThrow(RangeError);
+  await expect(database.runMutation(insertSale, { ...params, lines: [] })).rejects.toThrow(RangeError);
 });
 
 test('rejects cash that is short of the total', async () => {
   const { database, params } = await prepareSale();
 
-  await expect(database.write(insertSale, { ...params, received: 7_999 })).rejects.toThrow(/CHECK constraint/);
+  await expect(database.runMutation(insertSale, { ...params, received: 7_999 })).rejects.toThrow(/CHECK constraint/);
 });
 
 test("rejects another booth's product", async () => {
@@ -78,7 +78,7 @@ test("rejects another booth's product", async () => {
   const otherBooth = await seedBooth(database, { archived: true, products: [{ name: 'Zine' }] });
   const lines = [{ ...line, productId: otherBooth.products[0].id }];
 
-  await expect(database.write(insertSale, { ...params, lines })).rejects.toMatchObject({
+  await expect(database.runMutation(insertSale, { ...params, lines })).rejects.toMatchObject({
     code: 'product_not_for_sale',
   });
 });
@@ -86,5 +86,5 @@ test("rejects another booth's product", async () => {
 test('rejects a sale in a read-only booth', async () => {
   const { database, params } = await prepareSale({ archived: true });
 
-  await expect(database.write(insertSale, params)).rejects.toMatchObject({ code: 'booth_read_only' });
+  await expect(database.runMutation(insertSale, params)).rejects.toMatchObject({ code: 'booth_read_only' });
 });

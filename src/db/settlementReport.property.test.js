@@ -50,7 +50,7 @@ async function assertBoothProperty(sharePercentsArbitrary, assertReport) {
   const database = await openTestDatabase();
   const property = fc.asyncProperty(sharePercentsArbitrary.chain(createBoothArbitrary), async (description) => {
     const { boothId } = await seedBooth(database, description);
-    const report = await database.read(getSettlementReport, { boothId });
+    const report = await database.runQuery(getSettlementReport, { boothId });
     await assertReport({ description, report, database, boothId });
   });
   await fc.assert(property, RUN_OPTIONS);
@@ -101,7 +101,7 @@ test('member totals and the undistributed amount add up to the revenue', async (
 test('the products behind a member’s own revenue add up to it', async () => {
   await assertBoothProperty(anySharePercents, async ({ report, database, boothId }) => {
     for (const { memberId, ownRevenue } of report.settlement.memberShares) {
-      const products = await database.read(listOwnerProductTotals, { boothId, ownerMemberId: memberId });
+      const products = await database.runQuery(listOwnerProductTotals, { boothId, ownerMemberId: memberId });
 
       expect(sumBy(products, ({ revenue }) => revenue)).toBe(ownRevenue);
     }

@@ -18,7 +18,7 @@ const POOL_SALE = { lines: [{ productName: 'Lucky bag' }] };
 async function readSeededBooth(operation, description, params) {
   const database = await openTestDatabase();
   const { boothId } = await seedBooth(database, { ...BOOTH, ...description });
-  return database.read(operation, { boothId, ...params });
+  return database.runQuery(operation, { boothId, ...params });
 }
 
 function readReport(description) {
@@ -55,7 +55,7 @@ describe('revenue', () => {
     await seedBooth(database, { ...BOOTH, sales: [OWNED_SALE, POOL_SALE] });
     const { boothId } = await seedBooth(database);
 
-    const { settlement } = await database.read(getSettlementReport, { boothId });
+    const { settlement } = await database.runQuery(getSettlementReport, { boothId });
 
     expect(settlement).toMatchObject({ revenue: 0, poolRevenue: 0 });
   });

@@ -25,7 +25,7 @@ export function useBackupRestore({ onRestored }) {
       const pickedFile = await files.pickFile();
       if (!pickedFile) return;
       const { createdAt, snapshots, photos } = await readBackup(pickedFile);
-      const candidates = listRestoreCandidates(snapshots, await database.read(listBoothSaleCounts));
+      const candidates = listRestoreCandidates(snapshots, await database.runQuery(listBoothSaleCounts));
       setPreview({ fileName: pickedFile.name, createdAt, photos, candidates });
       setFailure(null);
     } catch (error) {

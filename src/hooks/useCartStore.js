@@ -23,7 +23,7 @@ export function useCartStore({ boothId, storedCart, catalog }) {
   const [cartStore] = useState(() =>
     createPersistedStore({
       initialState: storedCart ?? createCart(createId()),
-      saveState: (cart) => database.write(saveCurrentCart, { boothId, cart }, { isSilent: true }),
+      saveState: (cart) => database.runMutation(saveCurrentCart, { boothId, cart }, { isSilent: true }),
       onSaveError: (error) => {
         // A checkout that outlives the plan can still change its cart, which then stays in memory.
         if (error.code === 'booth_read_only') return;

@@ -52,7 +52,7 @@ export function useCheckout({ booth, catalog, cartStore, cartActions }) {
 
   async function undoSale(soldCart) {
     try {
-      await database.write(voidSale, { boothId, saleId: soldCart.id }, OPEN_CHECKOUT_WRITE_OPTIONS);
+      await database.runMutation(voidSale, { boothId, saleId: soldCart.id }, OPEN_CHECKOUT_WRITE_OPTIONS);
     } catch (error) {
       // The usual "Nothing was saved" would read as a successful Undo.
       showToast({ tone: 'error', title: t('checkout.notUndone'), message: describeError(t, error) });

@@ -27,7 +27,7 @@ export function useDatabaseQuery(operation, params = {}) {
 
     async function loadData() {
       isStale = false;
-      const request = database.read(operation, JSON.parse(serializedParams));
+      const request = database.runQuery(operation, JSON.parse(serializedParams));
       latestRequest = request;
       try {
         const data = await request;
@@ -37,7 +37,7 @@ export function useDatabaseQuery(operation, params = {}) {
       }
     }
 
-    const removeCommitListener = database.subscribe(() => {
+    const removeCommitListener = database.addChangeListener(() => {
       if (!navigation || navigation.isFocused()) loadData();
       else isStale = true;
     });

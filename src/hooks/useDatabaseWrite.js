@@ -6,7 +6,7 @@ import { useToastActions } from '../context/ToastContext';
 import { describeError } from '../utils/AppError';
 
 /**
- * Returns a version of `database.write` that reports a failure in a toast instead of rejecting.
+ * Returns a version of `database.runMutation` that reports a failure in a toast instead of rejecting.
  * It resolves with `{ isSaved: true, result }` or `{ isSaved: false, error }`.
  */
 export function useDatabaseWrite() {
@@ -17,7 +17,7 @@ export function useDatabaseWrite() {
   return useCallback(
     async (operation, params, options) => {
       try {
-        return { isSaved: true, result: await database.write(operation, params, options) };
+        return { isSaved: true, result: await database.runMutation(operation, params, options) };
       } catch (error) {
         showToast({ tone: 'error', title: t('common.nothingSaved'), message: describeError(t, error) });
         return { isSaved: false, error };

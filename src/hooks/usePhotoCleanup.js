@@ -15,7 +15,7 @@ export function usePhotoCleanup() {
   return useCallback(
     async (photoNames) => {
       try {
-        const unreferencedNames = await database.read(listUnreferencedPhotoNames, { photoNames });
+        const unreferencedNames = await database.runQuery(listUnreferencedPhotoNames, { photoNames });
         await Promise.all(unreferencedNames.map((photoName) => photoStore.deletePhoto(photoName)));
       } catch (error) {
         console.warn('Deleting unreferenced photos failed', error);

@@ -21,7 +21,7 @@ export function useSalePages(boothId, day) {
   const pendingCursor = data?.hasMore && data.sales.length < requestedCount ? data.sales.at(-1) : null;
 
   function reloadSales() {
-    database.read(getSalePage, { boothId, day, limit: requestedCount }).then(
+    database.runQuery(getSalePage, { boothId, day, limit: requestedCount }).then(
       (page) => setState((state) => reuseEqualValues(state, { ...state, data: page, error: null })),
       (readError) => setState((state) => ({ ...state, error: readError })),
     );
@@ -36,12 +36,12 @@ export function useSalePages(boothId, day) {
   useEffect(() => {
     if (!isFocused) return undefined;
     handleChange();
-    return database.subscribe(() => handleChange());
+    return database.addChangeListener(() => handleChange());
   }, [database, isFocused]);
 
   useEffect(() => {
     if (pendingCursor === null) return;
-    database.read(getSalePage, { boothId, day, cursor: pendingCursor, limit: PAGE_SIZE }).then(
+    database.runQuery(getSalePage, { boothId, day, cursor: pendingCursor, limit: PAGE_SIZE }).then(
       (page) => setState((state) => appendPage(state, pendingCursor, page)),
       (readError) =>
         setState((state) => ({ ...state, requestedCount: state.data.sales.length, nextPageError: readError })),

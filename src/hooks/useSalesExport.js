@@ -24,7 +24,7 @@ export function useSalesExport(boothId) {
   const [shareWorkbook, isExporting] = useAsyncAction(async (onShareError) => {
     // Building the workbook blocks the JavaScript thread, so the busy state must be on screen first.
     await waitForPaint();
-    const exportData = await database.read(getExportData, { boothId });
+    const exportData = await database.runQuery(getExportData, { boothId });
     const uri = await files.writeOutboxFile({
       fileName: buildExportFileName(exportData.booth.name, new Date()),
       bytes: await buildSalesWorkbook(exportData, t),
@@ -59,7 +59,7 @@ export function useSalesExport(boothId) {
 
   async function startExport() {
     try {
-      const scope = await database.read(getExportScope, { boothId });
+      const scope = await database.runQuery(getExportScope, { boothId });
       if (await confirmScope(scope)) await shareWorkbook(offerRetry);
     } catch (error) {
       await offerRetry(error);

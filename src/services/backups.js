@@ -8,7 +8,7 @@ export const BACKUP_MIME_TYPE = 'application/zip';
 /** Resolves with `{ fileName, bytes, createdAt }` of a file that holds every booth and photo, but no plan state. */
 export async function createBackup({ database, photoStore }) {
   const createdAt = Date.now();
-  const snapshots = await database.read(listBoothSnapshots);
+  const snapshots = await database.runQuery(listBoothSnapshots);
   const photos = new Map();
   for (const photoName of listPhotoNames(snapshots)) {
     const bytes = await photoStore.readPhoto(photoName);
@@ -37,7 +37,7 @@ export async function restoreBooths({ database, photoStore }, { snapshots, photo
       addedPhotoNames.push(photoName);
       await photoStore.writePhoto(photoName, photos.get(photoName));
     }
-    return await database.write(insertBoothSnapshots, { snapshots }, { isReadOnlyExempt: true });
+    return await database.runMutation(insertBoothSnapshots, { snapshots }, { isReadOnlyExempt: true });
   } catch (error) {
     await Promise.allSettled(addedPhotoNames.map((photoName) => photoStore.deletePhoto(photoName)));
     throw error;

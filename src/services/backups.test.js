@@ -45,7 +45,7 @@ async function copyToEmptyInstall(source) {
 
 test('the format lists every column of every table but the plan state', async () => {
   const { database } = await createInstall();
-  const schemaColumns = await database.read((connection) =>
+  const schemaColumns = await database.runQuery((connection) =>
     connection.getAll(`
       SELECT tables.name || '.' || columns.name AS name
       FROM sqlite_schema AS tables, pragma_table_info(tables.name) AS columns
@@ -65,7 +65,9 @@ describe('a restore on an empty install', () => {
 
     const target = await copyToEmptyInstall(source);
 
-    expect(await target.database.read(listBoothSnapshots)).toEqual(await source.database.read(listBoothSnapshots));
+    expect(await target.database.runQuery(listBoothSnapshots)).toEqual(
+      await source.database.runQuery(listBoothSnapshots),
+    );
   });
 
   test('gives the same photos', async () => {

@@ -98,8 +98,8 @@ function checkProperty(assertReports) {
   const property = fc.asyncProperty(actionsArbitrary, async (actions) => {
     const database = await openTestDatabase();
     const { boothId } = await seedBooth(database, BOOTH);
-    const read = (operation, params) => database.read(operation, { boothId, ...params });
-    const write = (operation, params) => database.write(operation, { boothId, ...params });
+    const read = (operation, params) => database.runQuery(operation, { boothId, ...params });
+    const write = (operation, params) => database.runMutation(operation, { boothId, ...params });
     for (const { run, ...params } of actions) {
       await run({ write, products: await read(listProducts), sales: await listRows(database, 'sales') }, params);
     }

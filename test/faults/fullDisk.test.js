@@ -25,7 +25,7 @@ async function fillDisk() {
 
   await limitPageCount(1);
   try {
-    while (true) await database.write(insertSale, { ...sale, saleId: services.createId() });
+    while (true) await database.runMutation(insertSale, { ...sale, saleId: services.createId() });
   } catch (error) {
     if (error.code !== 'storage_full') throw error;
   }

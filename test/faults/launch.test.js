@@ -21,7 +21,7 @@ beforeEach(async () => {
   services = createTestServices({ databaseFile });
   const database = await openTestDatabase(databaseFile);
   await seedBooth(database, { name: 'Moonlight Cats' });
-  await database.close();
+  await database.closeConnection();
 });
 
 afterEach(() => databaseFile.removeDirectory());

@@ -90,7 +90,10 @@ describe('editing', () => {
   test('a tap past 999 units says why it adds nothing', async () => {
     const { database, booths } = await renderApp({ booths: [{ products: [STICKER] }] });
     const { boothId, products } = booths[0];
-    await database.write(saveCurrentCart, { boothId, cart: changeLineQty(createCart('cart'), products[0].id, 999) });
+    await database.runMutation(saveCurrentCart, {
+      boothId,
+      cart: changeLineQty(createCart('cart'), products[0].id, 999),
+    });
 
     await pressButtons(['Moonlight Cats', 'Sticker']);
 

@@ -52,7 +52,7 @@ describe('the float', () => {
 
   test('counts toward the expected total even if the list has not reloaded yet', async () => {
     const { database, boothId } = await renderCashCount(BOOTH);
-    await database.write(saveCashFloat, { boothId, day: TODAY, cashFloat: 50_000 });
+    await database.runMutation(saveCashFloat, { boothId, day: TODAY, cashFloat: 50_000 });
 
     await pressButton('Count cash');
 

@@ -21,7 +21,7 @@ async function openHeldCartWithStickerHidden(productNames) {
   });
   const { boothId, products } = booths[0];
   const lines = products.filter(({ name }) => productNames.includes(name)).map(({ id }) => ({ productId: id, qty: 1 }));
-  await database.write(holdCurrentCart, { boothId, cart: { ...createCart('held'), lines } });
+  await database.runMutation(holdCurrentCart, { boothId, cart: { ...createCart('held'), lines } });
   await pressButtons(['Moonlight Cats', 'Held 1']);
 }
 

@@ -36,7 +36,7 @@ test('three owners at "3 for 5,000" settle as 1,667, 1,667 and 1,666', async () 
 
   await sellOneOfEach();
 
-  const { settlement } = await database.read(getSettlementReport, { boothId });
+  const { settlement } = await database.runQuery(getSettlementReport, { boothId });
   expect(settlement.memberShares.map((share) => share.total)).toEqual([1_667, 1_667, 1_666]);
 });
 

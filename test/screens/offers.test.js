@@ -105,7 +105,7 @@ describe('the editor', () => {
 
     await pressButton('Save');
 
-    const [offer] = await database.read(listOffers, { boothId });
+    const [offer] = await database.runQuery(listOffers, { boothId });
     expect(offer.productIds).toEqual([products[0].id, products[1].id]);
     expect(getButton('Mix and match')).toHaveTextContent(/3 for ₩5,000.*5 for ₩8,000/);
   });

@@ -178,7 +178,10 @@ describe('paging', () => {
 
   test('does not read the earlier pages again for the next one', async () => {
     const { database, boothId } = await renderRecords(HUNDRED_SALES);
-    await database.write((connection) => connection.run(`UPDATE sale_lines SET name_snapshot = 'Reread'`), { boothId });
+    await database.runMutation(
+      (connection) => connection.runStatement(`UPDATE sale_lines SET name_snapshot = 'Reread'`),
+      { boothId },
+    );
 
     await scrollToEnd();
 

@@ -45,7 +45,7 @@ export async function seedBoothForWrites(database) {
     pickups: [{ id: 'pickup-1', rawCode: 'X' }],
     expenses: [{ id: 'expense-1', label: 'Booth fee', amount: 50_000, payerName: 'Mina' }],
   });
-  await database.write(holdCurrentCart, { boothId, cart: { ...CART, id: 'cart-1' } });
+  await database.runMutation(holdCurrentCart, { boothId, cart: { ...CART, id: 'cart-1' } });
   return { boothId, offerId: offers[0].id };
 }
 

@@ -13,7 +13,7 @@ const EXPORT_TIMEOUT_MS = 60_000;
 
 /** Resolves with the bytes of the booth's workbook, built without the screens. */
 export async function buildBoothWorkbook(database, boothId, languageCode = 'en') {
-  return buildSalesWorkbook(await database.read(getExportData, { boothId }), createI18n(languageCode).t);
+  return buildSalesWorkbook(await database.runQuery(getExportData, { boothId }), createI18n(languageCode).t);
 }
 
 /** Advances the clock until the rendered Export button is no longer busy. */

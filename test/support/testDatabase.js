@@ -52,7 +52,7 @@ export function openTestDatabase(databaseFile = createTestDatabaseFile()) {
 
 /** See `insertSampleBooth` for `description` and the result. */
 export function seedBooth(database, description = {}) {
-  return database.write(insertSampleBooth, description, { isReadOnlyExempt: true });
+  return database.runMutation(insertSampleBooth, description, { isReadOnlyExempt: true });
 }
 
 export function seedPaidPlan(database, overrides = {}) {
@@ -63,10 +63,10 @@ export function seedPaidPlan(database, overrides = {}) {
     checkedAt: Date.now(),
     ...overrides,
   };
-  return database.write(savePlanState, planState, { isReadOnlyExempt: true });
+  return database.runMutation(savePlanState, planState, { isReadOnlyExempt: true });
 }
 
 /** Lists every row of `table` in insertion order. */
 export function listRows(database, table) {
-  return database.read((connection) => connection.getAll(`SELECT * FROM ${table} ORDER BY rowid`));
+  return database.runQuery((connection) => connection.getAll(`SELECT * FROM ${table} ORDER BY rowid`));
 }

@@ -22,9 +22,9 @@ module.exports = [
     name: 'booths-new',
     query: { scenario: 'empty' },
     async run(app) {
-      await app.capture('empty');
+      await app.captureScreen('empty');
       await app.pressButton(app.t('booths.create'));
-      await app.capture('form');
+      await app.captureScreen('form');
 
       await addMember(app, 1, 'Mina', '60');
       await addMember(app, 2, 'mina', '30');
@@ -32,28 +32,28 @@ module.exports = [
       await addMember(app, 4, 'Hana', '0');
       await addMember(app, 5, 'Dami', '0');
       await app.pressButton(app.t('common.save'));
-      await app.capture('form-errors');
+      await app.captureScreen('form-errors');
 
       await app.fillField(app.t('boothEditor.name'), 'Paper Garden');
       await app.fillField(app.t('boothMembers.nameLabel', { number: 2 }), 'Jun');
       await app.pressButton(app.t('boothMembers.splitEqually'));
-      await app.capture('equal-split');
+      await app.captureScreen('equal-split');
 
       await app.pressButton(app.t('common.save'));
       await app.getButton('Paper Garden').waitFor();
-      await app.capture('created');
+      await app.captureScreen('created');
       await chooseFromBoothMenu(app, app.t('common.edit'));
       await removeFirstMember(app);
-      await app.capture('remove-member');
+      await app.captureScreen('remove-member');
 
       await app.pressButton(app.t('common.cancel'));
       await app.pressButton(app.t('common.save'));
       await chooseFromBoothMenu(app, app.t('boothMenu.archive'));
-      await app.capture('all-archived');
+      await app.captureScreen('all-archived');
 
       await app.pressButton(app.t('archivedBooths.title'));
       await chooseFromBoothMenu(app, app.t('boothMenu.unarchive'));
-      await app.capture('none-archived');
+      await app.captureScreen('none-archived');
     },
   },
   {
@@ -61,54 +61,54 @@ module.exports = [
     query: { scenario: 'demo' },
     async run(app) {
       await openBoothMenu(app);
-      await app.capture('menu');
+      await app.captureScreen('menu');
       await app.pressButton(app.t('common.delete'));
-      await app.capture('delete');
+      await app.captureScreen('delete');
 
       await app.pressButton(app.t('common.cancel'));
       await chooseFromBoothMenu(app, app.t('common.edit'));
-      await app.capture('editor');
+      await app.captureScreen('editor');
       await removeFirstMember(app);
-      await app.capture('member-has-sales');
+      await app.captureScreen('member-has-sales');
 
       await app.pressButton(app.t('boothMembers.acknowledge'));
       await app.pressButton(app.t('common.save'));
       await chooseFromBoothMenu(app, app.t('boothCopy.title'));
-      await app.capture('copy');
+      await app.captureScreen('copy');
       await app.pressButton(app.t('boothCopy.archiveAndCopy'));
       await app.getButton(app.t('common.save')).waitFor();
-      await app.capture('copied');
+      await app.captureScreen('copied');
 
       await app.pressButton(app.t('common.save'));
       await app.getText(app.t('boothCopy.copied')).waitFor({ state: 'hidden' });
       await app.pressButton(app.t('archivedBooths.title'));
-      await app.capture('archived');
+      await app.captureScreen('archived');
     },
   },
   {
     name: 'booths-paid',
     query: { scenario: 'twoBooths', plan: 'paid' },
     async run(app) {
-      await app.capture('list');
+      await app.captureScreen('list');
       await chooseFromBoothMenu(app, app.t('boothCopy.title'));
-      await app.capture('copy');
+      await app.captureScreen('copy');
     },
   },
   {
     name: 'booths-lapsed',
     query: { scenario: 'twoBooths' },
-    run: (app) => app.capture('list'),
+    run: (app) => app.captureScreen('list'),
   },
   {
     name: 'booths-extreme',
     query: { scenario: 'extreme' },
     async run(app) {
-      await app.capture('list');
+      await app.captureScreen('list');
       await chooseFromBoothMenu(app, app.t('common.delete'));
-      await app.capture('delete');
+      await app.captureScreen('delete');
       await app.pressButton(app.t('common.cancel'));
       await chooseFromBoothMenu(app, app.t('common.edit'));
-      await app.capture('editor');
+      await app.captureScreen('editor');
     },
   },
 ];

@@ -15,47 +15,47 @@ module.exports = [
     name: 'offers',
     query: { scenario: 'demo' },
     async run(app) {
-      const { capture, fillField, language, pressButton, t } = app;
+      const { captureScreen, fillField, language, pressButton, t } = app;
       await openOfferList(app);
       await pressButton(t('offers.add'));
-      await capture('1-new');
+      await captureScreen('1-new');
       await pressButton(t('common.save'));
-      await capture('2-errors');
+      await captureScreen('2-errors');
       await pressButton(t('offers.chooseProducts'));
-      await capture('3-picker');
+      await captureScreen('3-picker');
       await fillField(t('offers.searchProducts'), 'zzz');
-      await capture('4-no-matches');
+      await captureScreen('4-no-matches');
       await fillField(t('offers.searchProducts'), '');
       await pressButton(language === 'ko' ? '지류' : 'Paper');
       await pressButton(t('offers.selectAll'));
-      await capture('5-category');
+      await captureScreen('5-category');
       await pressButton(t('common.done'));
       await fillTier(app, 1, '3', '10000');
       await pressButton(t('offers.addTier'));
       await fillTier(app, 2, '5', '50000');
-      await capture('6-tiers');
+      await captureScreen('6-tiers');
       await pressButton(t('common.save'));
       await app.getText(t('offers.tierTerms', { qty: 3, price: 10_000 })).waitFor();
-      await capture('7-list');
+      await captureScreen('7-list');
     },
   },
   {
     name: 'offers-extreme',
     query: { scenario: 'extreme' },
     async run(app) {
-      const { capture, pressButton, t } = app;
+      const { captureScreen, pressButton, t } = app;
       await openOfferList(app);
-      await capture('1-list');
+      await captureScreen('1-list');
       await pressButton(/₩10,000,000/);
-      await capture('2-bundle');
+      await captureScreen('2-bundle');
       await pressButton(t('common.itemCount', { count: 2 }));
-      await capture('3-picker');
+      await captureScreen('3-picker');
       await pressButton(t('common.done'));
       await pressButton(t('offers.delete'));
-      await capture('4-delete');
+      await captureScreen('4-delete');
       await pressButton(t('common.delete'));
       await app.getText(t('offers.emptyTitle')).waitFor();
-      await capture('5-empty');
+      await captureScreen('5-empty');
     },
   },
   {
@@ -63,9 +63,9 @@ module.exports = [
     query: { scenario: 'twoBooths', plan: 'free' },
     async run(app) {
       await openOfferList({ ...app, openBooth: () => app.pressButton(/^(Paper Garden|종이 정원)/) });
-      await app.capture('1-list');
+      await app.captureScreen('1-list');
       await app.pressButton(/₩12,000/);
-      await app.capture('2-editor');
+      await app.captureScreen('2-editor');
     },
   },
 ];

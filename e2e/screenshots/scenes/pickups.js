@@ -47,7 +47,7 @@ async function takePhoto(app, expectedTextKey) {
 
 async function captureList(app, name) {
   await app.getButton(app.t('pickups.list.search')).waitFor();
-  await app.capture(name);
+  await app.captureScreen(name);
 }
 
 function openDetails(app, rowIndex) {
@@ -60,63 +60,63 @@ module.exports = [
     name: 'pickups-list',
     query: { scenario: 'demo' },
     async run(app) {
-      const { t, capture } = app;
+      const { t, captureScreen } = app;
       await openPickups(app);
       await captureList(app, 'all');
       await openDetails(app, 1);
-      await capture('details-pending');
+      await captureScreen('details-pending');
       await app.pressButton(t('pickups.details.handOver'));
-      await capture('undo');
+      await captureScreen('undo');
       await app.getText(t('pickups.toasts.handed')).click();
       await openDetails(app, 3);
-      await capture('details-handed');
+      await captureScreen('details-handed');
       await app.pressButton(t('common.delete'));
-      await capture('delete');
+      await captureScreen('delete');
       await app.pressButton(t('common.cancel'));
       await app.pressButton(t('common.done'));
       await app.pressButton(t('pickups.list.search'));
       await app.fillField(t('pickups.list.search'), 'order');
-      await capture('search');
+      await captureScreen('search');
       await app.fillField(t('pickups.list.search'), '9999');
-      await capture('search-empty');
+      await captureScreen('search-empty');
     },
   },
   {
     name: 'pickups-camera',
     query: { scenario: 'blank' },
     async run(app) {
-      const { t, capture } = app;
+      const { t, captureScreen } = app;
       await openPickups(app);
-      await capture('empty-list');
+      await captureScreen('empty-list');
       await openCamera(app, [NEW_CODE]);
-      await capture('ready');
+      await captureScreen('ready');
       await takePhoto(app, 'pickups.details.handOver');
       await app.pressButton(t('pickups.details.handOver'));
       await app.getText(t('pickups.toasts.handed')).click();
       await app.pressButton(t('pickups.filters.pending', { pickupCount: 0 }));
-      await capture('nothing-pending');
+      await captureScreen('nothing-pending');
 
       await openCamera(app, [NEW_CODE, TRANSFER_CODE]);
       await takePhoto(app, 'pickups.camera.chooseCode');
-      await capture('several-codes');
+      await captureScreen('several-codes');
       await app.pressButton(/M3X8-0102/);
-      await capture('duplicate');
+      await captureScreen('duplicate');
       await app.pressButton(t('pickups.duplicate.scanAnother'));
       await app.pressButton(t('common.close'));
 
       await openCamera(app, []);
       await app.pressButton(t('pickups.camera.torch'));
       await takePhoto(app, 'pickups.camera.hints.noCode');
-      await capture('no-code');
+      await captureScreen('no-code');
       await app.pressButton(t('pickups.typeCode.title'));
-      await capture('type-code');
+      await captureScreen('type-code');
     },
   },
   {
     name: 'pickups-permission',
     query: { scenario: 'blank' },
     async run(app) {
-      const { t, page, capture } = app;
+      const { t, page, captureScreen } = app;
 
       // The request stays pending without `errorName`, as it does while the system asks.
       async function captureNotice(reason, { state, errorName }) {
@@ -130,7 +130,7 @@ module.exports = [
         );
         await app.pressButton(t('pickups.photographQr'));
         await app.getText(t(`pickups.camera.${reason}.title`)).waitFor();
-        await capture(reason);
+        await captureScreen(reason);
         await app.pressButton(t('common.close'));
       }
 
@@ -148,7 +148,7 @@ module.exports = [
       await openPickups(app);
       await captureList(app, 'list');
       await openDetails(app, 0);
-      await app.capture('details');
+      await app.captureScreen('details');
     },
   },
   {
@@ -159,7 +159,7 @@ module.exports = [
       await app.openTab(app.t('tabs.Pickups'));
       await captureList(app, 'list');
       await openDetails(app, 1);
-      await app.capture('details');
+      await app.captureScreen('details');
     },
   },
 ];

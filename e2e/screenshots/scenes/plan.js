@@ -18,17 +18,17 @@ module.exports = [
     query: { scenario: 'extreme' },
     async run(app) {
       await app.pressButton(app.t('booths.create'));
-      await app.capture('1-booth-limit');
+      await app.captureScreen('1-booth-limit');
       await app.pressButton(app.t('plan.links.terms'));
-      await app.capture('2-terms');
+      await app.captureScreen('2-terms');
       await app.pressButton(app.t('common.back'));
       await app.pressButton(app.t('plan.links.privacy'));
-      await app.capture('3-privacy');
+      await app.captureScreen('3-privacy');
       await app.pressButton(app.t('common.back'));
       await app.pressButton(app.t('plan.restore'));
-      await app.capture('4-nothing-to-restore');
+      await app.captureScreen('4-nothing-to-restore');
       await app.pressButton(app.t('plan.buy'));
-      await app.capture('5-paid');
+      await app.captureScreen('5-paid');
     },
   },
   {
@@ -39,7 +39,7 @@ module.exports = [
       await app.openTab(app.t('tabs.Records'));
       await app.pressButton(app.t('salesExport.action'));
       await app.pressButton(app.t('salesExport.freeLimit.viewPlan'));
-      await app.capture('limit');
+      await app.captureScreen('limit');
     },
   },
   {
@@ -47,9 +47,9 @@ module.exports = [
     query: { planLatency: 60_000 },
     async run(app) {
       await openPlan(app);
-      await app.capture('1-loading');
+      await app.captureScreen('1-loading');
       await app.pressButton(app.t('plan.buy'));
-      await app.capture('2-busy');
+      await app.captureScreen('2-busy');
     },
   },
   {
@@ -58,15 +58,15 @@ module.exports = [
     async run(app) {
       await openPlan(app);
       await app.pressButton(app.t('plan.buy'));
-      await app.capture('1-pending');
+      await app.captureScreen('1-pending');
       await app.launch({ planError: 'refused' });
       await openPlan(app);
       await app.pressButton(app.t('plan.buy'));
-      await app.capture('2-refused');
+      await app.captureScreen('2-refused');
       await app.launch({ planError: 'network' });
       await openPlan(app);
       await app.pressButton(app.t('plan.buy'));
-      await app.capture('3-network-needed');
+      await app.captureScreen('3-network-needed');
     },
   },
   {
@@ -74,16 +74,16 @@ module.exports = [
     query: { scenario: 'twoBooths', plan: 'paid' },
     async run(app) {
       await relaunchPaidApp(app, { dayCount: 6, query: { planError: 'network' } });
-      await app.capture('1-offline-booth-list');
+      await app.captureScreen('1-offline-booth-list');
       await openPlan(app, 'booths.paidPlan');
-      await app.capture('2-offline');
+      await app.captureScreen('2-offline');
       await app.pressButton(app.t('common.close'));
       await relaunchPaidApp(app, { dayCount: 2, query: { planError: 'network' } });
       await app.pressButton(app.t('booths.create'));
-      await app.capture('3-paused');
+      await app.captureScreen('3-paused');
       await app.launch({ plan: 'free', planError: '' });
       await openPlan(app);
-      await app.capture('4-ended');
+      await app.captureScreen('4-ended');
     },
   },
 ];

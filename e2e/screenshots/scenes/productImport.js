@@ -33,33 +33,33 @@ module.exports = [
     name: 'import',
     query: { scenario: 'demo' },
     async run(app) {
-      const { capture, fillField, getButton, language, pressButton, t } = app;
+      const { captureScreen, fillField, getButton, language, pressButton, t } = app;
       const rows = ROWS[language];
       await openImport(app);
-      await capture('1-source');
+      await captureScreen('1-source');
       await app.chooseFile(t('productImport.chooseFile'), buildFilePayload('goods.csv', Buffer.from('name,price')));
-      await capture('2-not-workbook');
+      await captureScreen('2-not-workbook');
 
       const bytes = await buildWorkbook(rows, ({ workbook }) =>
         workbook.addWorksheet('2026').addRows(buildProductRows(2_000)),
       );
       await app.chooseFile(t('productImport.chooseFile'), buildFilePayload('goods.xlsx', bytes));
       await getButton(rows[3][3]).waitFor();
-      await capture('3-preview');
+      await captureScreen('3-preview');
       await pressButton(rows[3][3]);
-      await capture('4-owner');
+      await captureScreen('4-owner');
       await pressButton(t('productImport.addMember'));
       await getButton(rows.at(-1)[0]).scrollIntoViewIfNeeded();
-      await capture('5-rows');
+      await captureScreen('5-rows');
       await pressButton('2026');
-      await capture('6-limit');
+      await captureScreen('6-limit');
 
       await pressButton(t('productImport.changeSource'));
       await pressButton(t('productImport.modes.paste'));
       await fillField(t('productImport.pastedRows'), `${rows[2][0]},7,000`);
-      await capture('7-paste');
+      await captureScreen('7-paste');
       await pressButton(t('productImport.preview'));
-      await capture('8-header-required');
+      await captureScreen('8-header-required');
     },
   },
   {
@@ -74,7 +74,7 @@ module.exports = [
       await openImport(app);
       await app.chooseFile(app.t('productImport.chooseFile'), buildFilePayload(`${createText(80)}.xlsx`, bytes));
       await app.page.getByRole('checkbox').scrollIntoViewIfNeeded();
-      await app.capture('preview');
+      await app.captureScreen('preview');
     },
   },
 ];

@@ -18,22 +18,22 @@ module.exports = [
     async run(app) {
       await openRecords(app);
       await waitForSales(app);
-      await app.capture('list');
+      await app.captureScreen('list');
       await openCompletedSale(app, 'cash');
-      await app.capture('details');
+      await app.captureScreen('details');
       await app.pressButton(app.t('saleDetails.void'));
-      await app.capture('void');
+      await app.captureScreen('void');
       await app.pressButton(app.t('saleDetails.confirmVoid'));
       const voidedRow = app.getButton(new RegExp(`, ${app.t('records.voided')}$`));
       await voidedRow.waitFor();
-      await app.capture('voided');
+      await app.captureScreen('voided');
       await voidedRow.click();
-      await app.capture('voided-details');
+      await app.captureScreen('voided-details');
 
       await app.pressButton(app.t('common.done'));
       await openCompletedSale(app, 'transfer');
       await app.pressButton(app.t('saleDetails.editMethod'));
-      await app.capture('method');
+      await app.captureScreen('method');
     },
   },
   {
@@ -44,10 +44,10 @@ module.exports = [
       await app.pressButton(/^(Paper Garden|종이 정원)/);
       await app.openTab(app.t('tabs.Records'));
       await openCompletedSale(app, 'transfer');
-      await app.capture('details');
+      await app.captureScreen('details');
       await app.pressButton(app.t('common.done'));
       await app.pressButton(app.t('common.today'));
-      await app.capture('empty-day');
+      await app.captureScreen('empty-day');
     },
   },
   {
@@ -55,7 +55,7 @@ module.exports = [
     query: { scenario: 'blank' },
     async run(app) {
       await openRecords(app);
-      await app.capture('empty');
+      await app.captureScreen('empty');
     },
   },
   {
@@ -64,11 +64,11 @@ module.exports = [
     async run(app) {
       await openRecords(app);
       await waitForSales(app);
-      await app.capture('list');
+      await app.captureScreen('list');
       await openCompletedSale(app, 'transfer');
-      await app.capture('details');
+      await app.captureScreen('details');
       await app.pressButton(app.t('saleDetails.editMethod'));
-      await app.capture('method');
+      await app.captureScreen('method');
     },
   },
 ];

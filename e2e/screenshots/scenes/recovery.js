@@ -1,5 +1,5 @@
 function describeErrorScene(name, databaseError) {
-  return { name, query: { databaseError }, run: (app) => app.capture('screen') };
+  return { name, query: { databaseError }, run: (app) => app.captureScreen('screen') };
 }
 
 module.exports = [
@@ -7,9 +7,9 @@ module.exports = [
     name: 'recovery-damaged',
     query: { databaseError: 'database_damaged' },
     async run(app) {
-      await app.capture('screen');
+      await app.captureScreen('screen');
       await app.pressButton(app.t('recovery.startNew.action'));
-      await app.capture('confirm');
+      await app.captureScreen('confirm');
     },
   },
   describeErrorScene('recovery-too-new', 'database_too_new'),

@@ -17,11 +17,11 @@ module.exports = [
     query: { scenario: 'demo' },
     async run(app) {
       await pressExport(app);
-      await app.capture('free-limit');
+      await app.captureScreen('free-limit');
       await app.page.evaluate(failFileWrites);
       await app.pressButton(app.t('salesExport.freeLimit.confirm', { saleCount: 30 }));
       await app.getButton(app.t('common.retry')).waitFor();
-      await app.capture('retry');
+      await app.captureScreen('retry');
     },
   },
   {
@@ -29,7 +29,7 @@ module.exports = [
     query: { scenario: 'blank' },
     async run(app) {
       await pressExport(app);
-      await app.capture('no-sales');
+      await app.captureScreen('no-sales');
     },
   },
 ];

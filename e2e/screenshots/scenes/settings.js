@@ -13,7 +13,7 @@ module.exports = [
     async run(app) {
       const { t, page, language } = app;
       await app.pressButton(t('settings.title'));
-      await app.capture('no-backup');
+      await app.captureScreen('no-backup');
 
       const pendingDownload = page.waitForEvent('download');
       await app.pressButton(t('backup.action'));
@@ -23,24 +23,24 @@ module.exports = [
         mimeType: 'application/zip',
         buffer: readFileSync(await download.path()),
       };
-      await app.capture('backed-up');
+      await app.captureScreen('backed-up');
 
       await app.pressButton(t('settings.restore'));
-      await app.capture('restore-start');
+      await app.captureScreen('restore-start');
       await chooseFile(app, t('restore.chooseFile'), { ...backupFile, buffer: backupFile.buffer.subarray(0, 500) });
-      await app.capture('restore-damaged');
+      await app.captureScreen('restore-damaged');
       await chooseFile(app, t('restore.chooseFile'), backupFile);
       await app.pressButton(t('restore.asCopy'));
-      await app.capture('restore-existing');
+      await app.captureScreen('restore-existing');
 
       await app.launch({ scenario: 'empty', language });
       await app.pressButton(t('settings.title'));
       await app.pressButton(t('settings.restore'));
       await chooseFile(app, t('restore.chooseFile'), backupFile);
-      await app.capture('restore-new');
+      await app.captureScreen('restore-new');
       await app.pressButton(t('restore.confirm', { count: 2 }));
       await app.getText(t('restore.done', { count: 2 })).waitFor();
-      await app.capture('restore-done');
+      await app.captureScreen('restore-done');
     },
   },
 ];

@@ -11,7 +11,7 @@ async function closeSheet(app) {
 
 async function captureSheet(app, buttonName, captureName) {
   await app.pressButton(buttonName);
-  await app.capture(captureName);
+  await app.captureScreen(captureName);
   await closeSheet(app);
 }
 
@@ -19,28 +19,28 @@ async function captureSettlementPanel(app) {
   const { t } = app;
   await app.openBooth();
   await openSettlement(app);
-  await app.capture('1-panel');
+  await app.captureScreen('1-panel');
   await captureSheet(app, /\d%, /, '2-member');
   await captureSheet(app, t('settlement.pool'), '3-pool');
   await captureSheet(app, new RegExp(t('balances.pays')), '4-balance');
-  await app.capture('5-balances');
+  await app.captureScreen('5-balances');
   await app.pressButton(t('common.edit'));
   await app.page.getByRole('listitem').last().scrollIntoViewIfNeeded();
-  await app.capture('6-holders');
+  await app.captureScreen('6-holders');
   await app.pressButton(t('expenses.title'));
-  await app.capture('7-expenses');
+  await app.captureScreen('7-expenses');
   await app.pressButton(/₩/);
-  await app.capture('8-edit-expense');
+  await app.captureScreen('8-edit-expense');
 }
 
 async function captureLinkedScreens(app) {
   await openSettlement(app);
-  await app.capture('1-panel');
+  await app.captureScreen('1-panel');
   await app.pressButton(app.t('expenses.title'));
-  await app.capture('2-expenses');
+  await app.captureScreen('2-expenses');
   await app.pressButton(app.t('common.back'));
   await app.pressButton(app.t('cashCount.title'));
-  await app.capture('3-cash-count');
+  await app.captureScreen('3-cash-count');
 }
 
 module.exports = [
@@ -54,28 +54,28 @@ module.exports = [
       await app.openBooth();
       await openSettlement(app);
       await app.pressButton(t('cashCount.title'));
-      await app.capture('1-cash-days');
+      await app.captureScreen('1-cash-days');
       await app.pressButton(t('cashCount.setFloat'));
       await app.pressButton('₩100,000');
-      await app.capture('2-float');
+      await app.captureScreen('2-float');
       await app.pressButton(t('common.save'));
       await app.pressButton(t('cashCount.countCash'));
-      await app.capture('3-total');
+      await app.captureScreen('3-total');
       await app.pressButton(t('cashCount.modes.denominations'));
       await app.fillField('₩50,000', '4');
       await app.fillField('₩10,000', '21');
       await app.fillField('₩500', '3');
-      await app.capture('4-denominations');
+      await app.captureScreen('4-denominations');
       await app.pressButton(t('common.save'));
-      await app.capture('5-short');
+      await app.captureScreen('5-short');
       await app.pressButton(t('common.back'));
       await app.getButton(t('cashCount.title')).scrollIntoViewIfNeeded();
-      await app.capture('6-badge');
+      await app.captureScreen('6-badge');
       await app.pressButton(t('expenses.title'));
       await app.pressButton(t('expenses.add'));
-      await app.capture('7-add-expense');
+      await app.captureScreen('7-add-expense');
       await app.pressButton(t('common.save'));
-      await app.capture('8-expense-errors');
+      await app.captureScreen('8-expense-errors');
     },
   },
   {
@@ -86,9 +86,9 @@ module.exports = [
       await app.openBooth();
       await openSettlement(app);
       await app.page.getByRole('radiogroup', { name: t('methods.card_external') }).scrollIntoViewIfNeeded();
-      await app.capture('1-holder-question');
+      await app.captureScreen('1-holder-question');
       await app.pressButton(t('expenses.title'));
-      await app.capture('2-no-expenses');
+      await app.captureScreen('2-no-expenses');
     },
   },
   {
@@ -102,7 +102,7 @@ module.exports = [
       await app.pressButton(t('common.save'));
       await app.openBooth();
       await openSettlement(app);
-      await app.capture('panel');
+      await app.captureScreen('panel');
     },
   },
   {
@@ -111,7 +111,7 @@ module.exports = [
     async run(app) {
       await app.openBooth();
       await openSettlement(app);
-      await app.capture('1-panel');
+      await app.captureScreen('1-panel');
       await captureSheet(app, 'Member 1', '2-member');
     },
   },

@@ -17,82 +17,82 @@ function dismissSheet(app) {
 
 async function captureEmptyBooth(app) {
   await openSetup(app);
-  await app.capture('grid');
+  await app.captureScreen('grid');
   await app.pressButton(app.t('setup.addItem'));
-  await app.capture('editor');
+  await app.captureScreen('editor');
   await app.fillField(app.t('productEditor.initialStock'), '3.5');
   await pressExactButton(app, 'common.save');
-  await app.capture('editor-errors');
+  await app.captureScreen('editor-errors');
   await app.pressButton(app.t('productEditor.addCategory'));
-  await app.capture('category');
+  await app.captureScreen('category');
 }
 
 async function captureArranging(app) {
   await openSetup(app);
-  await app.capture('idle');
+  await app.captureScreen('idle');
   await startMouseDrag(app.page, getTile(app.page, 0), getTile(app.page, 4), { x: -28, y: -24 });
-  await app.capture('dragging');
+  await app.captureScreen('dragging');
   await app.page.mouse.up();
   await app.pressButton(app.t('setup.dragHint'));
   await getTile(app.page, 1).click();
-  await app.capture('moving');
+  await app.captureScreen('moving');
 }
 
 async function captureEditor(app) {
   await openSetup(app);
   await getTile(app.page, 1).click();
-  await app.capture('form');
+  await app.captureScreen('form');
   await app.pressButton(app.t('productEditor.changePhoto'));
-  await app.capture('photo-menu');
+  await app.captureScreen('photo-menu');
   await dismissSheet(app);
   await app.pressButton(app.t('productEditor.category', { category: '' }).trim());
-  await app.capture('category');
+  await app.captureScreen('category');
   await dismissSheet(app);
   await app.pressButton(app.t('common.shared'));
   await app.pressButton(app.t('productEditor.duplicate'));
-  await app.capture('save-first');
+  await app.captureScreen('save-first');
   await app.pressButton(app.t('productEditor.saveAndDuplicate'));
-  await app.capture('owner-change');
+  await app.captureScreen('owner-change');
   await app.pressButton(app.t('ownerChange.keep'));
   await app.getButton(app.t('productEditor.saveAndAddAnother')).waitFor();
-  await app.capture('copy');
+  await app.captureScreen('copy');
 }
 
 async function capturePages(app) {
   await openSetup(app);
   await app.pressButton(app.t('setup.nextPage'));
-  await app.capture('second');
+  await app.captureScreen('second');
   await app.pressButton(/^37–72/);
-  await app.capture('menu');
+  await app.captureScreen('menu');
   await dismissSheet(app);
   await app.pressButton(app.t('setup.search'));
   await app.fillField(app.t('setup.searchField'), 'zine');
-  await app.capture('search');
+  await app.captureScreen('search');
 }
 
 async function captureExtremeValues(app) {
   await openSetup(app);
-  await app.capture('grid');
+  await app.captureScreen('grid');
   await getTile(app.page, 3).click();
-  await app.capture('editor');
+  await app.captureScreen('editor');
   await app.page.getByRole('switch').scrollIntoViewIfNeeded();
-  await app.capture('editor-end');
+  await app.captureScreen('editor-end');
   await app.pressButton(app.t('productEditor.delete'));
-  await app.capture('delete');
+  await app.captureScreen('delete');
 }
 
 async function captureReadOnlyBooth(app) {
   await app.pressButton(/^(Paper Garden|종이 정원)/);
   await app.openTab(app.t('tabs.Setup'));
-  await app.capture('grid');
+  await app.captureScreen('grid');
   await getTile(app.page, 0).click();
-  await app.capture('editor');
+  await app.captureScreen('editor');
 }
 
 async function captureTransferForm(app) {
   await app.pressButton(app.t('boothMenu.open', { name: '' }).trim());
   await app.pressButton(app.t('boothMenu.transfer'));
-  await app.capture('form');
+  await app.captureScreen('form');
 }
 
 async function captureTransferQr(app) {
@@ -101,7 +101,7 @@ async function captureTransferQr(app) {
   await app.pressButton(app.t('transferDetails.addQr'));
   await app.chooseFile(app.t('photo.library'), { name: 'qr.png', mimeType: 'image/png', buffer });
   await app.getButton(app.t('transferDetails.changeQr')).scrollIntoViewIfNeeded();
-  await app.capture('qr');
+  await app.captureScreen('qr');
 }
 
 module.exports = [

@@ -13,7 +13,7 @@ async function captureDrag(app) {
   await app.page.mouse.down();
   await chart.hover({ position: { x: 150, y: 60 } });
   await chart.hover({ position: { x: 160, y: 60 } });
-  await app.capture('drag');
+  await app.captureScreen('drag');
   await app.page.mouse.up();
 }
 
@@ -24,22 +24,22 @@ module.exports = [
     async run(app) {
       await openStats(app);
       await app.page.getByRole('img', { name: /₩/ }).waitFor();
-      await app.capture('overview');
+      await app.captureScreen('overview');
       await captureDrag(app);
       await getProductRow(app, 'radio', 1).click();
-      await app.capture('item');
+      await app.captureScreen('item');
       await app.pressButton(app.t('stats.chart.showAll'));
       await app.pressButton(app.t('common.allDays'));
-      await app.capture('day-menu');
+      await app.captureScreen('day-menu');
       await app.page.getByRole('radio', { name: app.t('common.today') }).click();
-      await app.capture('today');
+      await app.captureScreen('today');
       await app.pressButton(app.t('stats.sum.toggle'));
-      await app.capture('sum-empty');
+      await app.captureScreen('sum-empty');
       await getProductRow(app, 'checkbox', 1).click();
       await getProductRow(app, 'checkbox', 2).click();
-      await app.capture('sum');
+      await app.captureScreen('sum');
       await app.pressButton(/^(Jun|준)$/);
-      await app.capture('sum-member');
+      await app.captureScreen('sum-member');
     },
   },
   {
@@ -48,14 +48,14 @@ module.exports = [
     async run(app) {
       await openStats(app);
       await app.page.getByRole('img', { name: /₩/ }).waitFor();
-      await app.capture('overview');
+      await app.captureScreen('overview');
       await app.pressButton(app.t('common.allDays'));
       await app.page.getByRole('radio', { name: app.t('common.today') }).click();
       await getProductRow(app, 'radio', 0).click();
-      await app.capture('one-sale');
+      await app.captureScreen('one-sale');
       await app.pressButton(app.t('stats.sum.toggle'));
       await app.pressButton(app.t('stats.sum.selectAll'));
-      await app.capture('sum');
+      await app.captureScreen('sum');
     },
   },
   {
@@ -63,7 +63,7 @@ module.exports = [
     query: { scenario: 'blank' },
     async run(app) {
       await openStats(app);
-      await app.capture('empty');
+      await app.captureScreen('empty');
     },
   },
 ];

@@ -19,7 +19,7 @@ export default function ShareSettlementButton() {
 
   const [shareSettlement] = useAsyncAction(async () => {
     try {
-      const report = await database.read(getSettlementReport, { boothId: booth.id });
+      const report = await database.runQuery(getSettlementReport, { boothId: booth.id });
       await files.shareText(buildSettlementMessage(t, { booth, report }));
     } catch (error) {
       showToast({ tone: 'error', title: t('settlement.shareFailed'), message: describeError(t, error) });

@@ -22,8 +22,8 @@ const LINE = { unitPrice: 3_000, qty: 2, discount: 500 };
 async function seedDatabase(filePath) {
   const database = await openDatabaseAt(filePath);
   const products = Array.from({ length: LINE_COUNT }, (_element, index) => ({ name: `Sticker ${index}` }));
-  const booth = await database.write(insertSampleBooth, { products }, { isReadOnlyExempt: true });
-  await database.close();
+  const booth = await database.runMutation(insertSampleBooth, { products }, { isReadOnlyExempt: true });
+  await database.closeConnection();
   const lines = booth.products.map((product) => ({ productId: product.id, ...LINE }));
   return { boothId: booth.boothId, method: 'transfer', lines };
 }
@@ -68,8 +68,8 @@ async function runKills(filePath, killCount) {
     if (hasHotJournal(filePath)) rollbackCount += 1;
 
     const database = await reopenAfterKill(filePath);
-    await database.read(assertSalesIntact, { expectedIds: confirmedIds });
-    await database.close();
+    await database.runQuery(assertSalesIntact, { expectedIds: confirmedIds });
+    await database.closeConnection();
   }
   return { saleCount: confirmedIds.length, rollbackCount };
 }

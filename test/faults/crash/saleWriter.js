@@ -9,7 +9,7 @@ async function main() {
   const [filePath, serializedSale] = process.argv.slice(2);
   const database = await openDatabaseAt(filePath);
   while (true) {
-    const sale = await database.write(insertSale, { ...JSON.parse(serializedSale), saleId: randomUUID() });
+    const sale = await database.runMutation(insertSale, { ...JSON.parse(serializedSale), saleId: randomUUID() });
     writeSync(process.stdout.fd, `${sale.id}\n`);
   }
 }
