@@ -15,6 +15,7 @@ export const MAX_EXPENSE_AMOUNT = 100_000_000;
 export const MAX_CASH_COUNT = 1_000_000_000;
 export const MAX_LINE_QTY = 999;
 export const MAX_STOCK = 99_999;
+export const FULL_SHARE_PERCENT = 100;
 
 export const MAX_PRODUCT_COUNT = 2_000;
 export const MAX_MEMBER_COUNT = 50;

@@ -1,8 +1,7 @@
+import { FULL_SHARE_PERCENT } from '../constants/limits';
 import { sumBy } from '../utils/collections';
 import { normalizeText } from '../utils/text';
 import { parseWholeNumber } from './wholeNumber';
-
-export const FULL_SHARE_PERCENT = 100;
 
 const NEW_BOOTH = { name: '', eventName: '', startDate: null, endDate: null, isEqualSplit: false, members: [] };
 

@@ -1,6 +1,5 @@
+import { FULL_SHARE_PERCENT } from '../constants/limits';
 import { groupBy, sumBy } from '../utils/collections';
-
-const FULL_SHARE_PERCENT = 100;
 
 /**
  * Gives each member the revenue of their own products and a share of the pool, which is all other revenue.

@@ -2,10 +2,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_MEMBER_NAME_LENGTH } from '../../constants/limits';
+import { FULL_SHARE_PERCENT, MAX_MEMBER_NAME_LENGTH } from '../../constants/limits';
 import { maxFontScales, palette, space } from '../../constants/theme';
 import { useViewport } from '../../context/ViewportContext';
-import { FULL_SHARE_PERCENT, hasDuplicateName } from '../../domain/boothForm';
+import { hasDuplicateName } from '../../domain/boothForm';
 import FieldFrame from '../FieldFrame';
 import FormNumberField from '../FormNumberField';
 import FormTextField from '../FormTextField';

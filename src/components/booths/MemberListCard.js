@@ -3,10 +3,10 @@ import { useController, useFieldArray, useFormState, useWatch } from 'react-hook
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_MEMBER_COUNT } from '../../constants/limits';
+import { FULL_SHARE_PERCENT, MAX_MEMBER_COUNT } from '../../constants/limits';
 import { palette, space } from '../../constants/theme';
 import { useToastActions } from '../../context/ToastContext';
-import { buildNewMemberValues, FULL_SHARE_PERCENT, sumSharePercents } from '../../domain/boothForm';
+import { buildNewMemberValues, sumSharePercents } from '../../domain/boothForm';
 import { useMemberRemovalPrompt } from '../../hooks/useMemberRemovalPrompt';
 import ActionButton from '../ActionButton';
 import AppText from '../AppText';
