@@ -1,7 +1,7 @@
-import { reconcileCash } from '../domain/cashCount';
+import { reconcileCash, summarizeCashDays } from '../domain/cashCount';
 import { getBooth } from './booths';
 import { listSaleDays } from './saleDays';
-import { listMethodTotals } from './saleTotals';
+import { getMethodTotal } from './saleTotals';
 
 /**
  * Resolves with `{ booth, cashDays }`. `cashDays` holds a result of `getCashDay`, newest first, for each day with a
@@ -9,7 +9,7 @@ import { listMethodTotals } from './saleTotals';
  */
 export async function getCashCountOverview(connection, { boothId, today }) {
   const booth = await getBooth(connection, { boothId });
-  const storedDays = await connection.getAll('SELECT day FROM cash_counts WHERE booth_id = ?', [boothId]);
+  const storedDays = await listStoredDays(connection, boothId);
   const saleDays = await listSaleDays(connection, { boothId });
 
   const days = new Set([...storedDays, ...saleDays].map(({ day }) => day));
@@ -20,13 +20,20 @@ export async function getCashCountOverview(connection, { boothId, today }) {
   return { booth, cashDays };
 }
 
+/** Resolves with the booth's result of `summarizeCashDays`. */
+export async function getCashCountSummary(connection, { boothId }) {
+  const storedDays = await listStoredDays(connection, boothId);
+  const cashDays = [];
+  for (const { day } of storedDays) cashDays.push(await getCashDay(connection, { boothId, day }));
+  return summarizeCashDays(cashDays);
+}
+
 /** Resolves with `{ day, cashFloat, cashRevenue, countedTotal, denominationCounts, expectedTotal, difference }`. */
 export async function getCashDay(connection, { boothId, day }) {
   const row = await connection.getFirst('SELECT * FROM cash_counts WHERE booth_id = ? AND day = ?', [boothId, day]);
-  const methodTotals = await listMethodTotals(connection, { boothId, day });
+  const { revenue: cashRevenue } = await getMethodTotal(connection, { boothId, day, method: 'cash' });
 
   const { cashFloat = 0, countedTotal = null, denominationCounts = null } = row ?? {};
-  const cashRevenue = methodTotals.find(({ method }) => method === 'cash').revenue;
   return {
     day,
     cashFloat,
@@ -54,4 +61,8 @@ export function saveCashCount(connection, { boothId, day, countedTotal, denomina
        SET counted_total = excluded.counted_total, denomination_counts = excluded.denomination_counts`,
     [boothId, day, countedTotal, denominationCounts && JSON.stringify(denominationCounts)],
   );
+}
+
+function listStoredDays(connection, boothId) {
+  return connection.getAll('SELECT day FROM cash_counts WHERE booth_id = ?', [boothId]);
 }

@@ -20,18 +20,22 @@ export async function getSaleTotals(connection, { boothId, day = null }) {
 
 /** Lists `{ method, saleCount, revenue }` of completed sales for every payment method, used or not. */
 export async function listMethodTotals(connection, { boothId, day = null }) {
-  const { startAt, endAt } = getDayRange(day);
   const methodTotals = [];
   for (const method of PAYMENT_METHODS) {
-    const totals = await connection.getFirst(
-      `SELECT COUNT(*) AS sale_count, COALESCE(SUM(total), 0) AS revenue
-       FROM sales
-       WHERE booth_id = ? AND method = ? AND status = 'completed' AND created_at >= ? AND created_at < ?`,
-      [boothId, method, startAt, endAt],
-    );
-    methodTotals.push({ method, ...totals });
+    methodTotals.push({ method, ...(await getMethodTotal(connection, { boothId, day, method })) });
   }
   return methodTotals;
+}
+
+/** Resolves with `{ saleCount, revenue }` of the completed sales that were paid by `method`. */
+export function getMethodTotal(connection, { boothId, day, method }) {
+  const { startAt, endAt } = getDayRange(day);
+  return connection.getFirst(
+    `SELECT COUNT(*) AS sale_count, COALESCE(SUM(total), 0) AS revenue
+     FROM sales
+     WHERE booth_id = ? AND method = ? AND status = 'completed' AND created_at >= ? AND created_at < ?`,
+    [boothId, method, startAt, endAt],
+  );
 }
 
 /**

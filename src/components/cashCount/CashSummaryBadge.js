@@ -1,18 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { getCashCountOverview } from '../../db/cashCounts';
-import { summarizeCashDays } from '../../domain/cashCount';
+import { getCashCountSummary } from '../../db/cashCounts';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import { useToday } from '../../hooks/useToday';
 import StatusBadge from '../StatusBadge';
 import { describeCashDifference } from './describeCashDifference';
 
 /** The result of all of the booth's counted days. Renders nothing until there is one. */
 export default function CashSummaryBadge({ boothId }) {
   const { t } = useTranslation();
-  const today = useToday();
-  const { data: overview } = useDatabaseQuery(getCashCountOverview, { boothId, today });
-  const summary = overview && summarizeCashDays(overview.cashDays);
+  const { data: summary } = useDatabaseQuery(getCashCountSummary, { boothId });
 
   if (!summary) return null;
   if (summary.mismatchCount > 1) {
