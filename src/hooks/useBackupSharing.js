@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDatabase } from '../context/DatabaseContext';
@@ -7,20 +6,15 @@ import { useToastActions } from '../context/ToastContext';
 import { BACKUP_MIME_TYPE, createBackup } from '../services/backups';
 import { describeError } from '../utils/AppError';
 import { useAsyncAction } from './useAsyncAction';
+import { useStoredSetting } from './useStoredSetting';
 
-const LAST_BACKUP_KEY = 'lastBackupAt';
-
-/** Returns `{ shareBackup, isBackingUp, lastBackupAt }`. `lastBackupAt` is null when no backup file was ever made. */
+/** Returns `{ shareBackup, isBackingUp, lastBackupAt }`. A backup counts once its share sheet has closed. */
 export function useBackupSharing() {
   const { t } = useTranslation();
   const database = useDatabase();
-  const { files, photoStore, settings } = useServices();
+  const { files, photoStore } = useServices();
   const { showToast } = useToastActions();
-  const [lastBackupAt, setLastBackupAt] = useState(null);
-
-  useEffect(() => {
-    settings.getValue(LAST_BACKUP_KEY).then(setLastBackupAt);
-  }, [settings]);
+  const [lastBackupAt, setLastBackupAt] = useStoredSetting('lastBackupAt');
 
   function reportFailure(error) {
     showToast({ tone: 'error', title: t('backup.failed'), message: describeError(t, error, 'backup.checkStorage') });
@@ -31,9 +25,7 @@ export function useBackupSharing() {
       const { fileName, bytes, createdAt } = await createBackup({ database, photoStore });
       const uri = await files.writeOutboxFile({ fileName, bytes });
       // Not awaited: on iOS the promise stays pending while the share sheet is open.
-      files.shareFile({ uri, mimeType: BACKUP_MIME_TYPE }).catch(reportFailure);
-      setLastBackupAt(createdAt);
-      await settings.setValue(LAST_BACKUP_KEY, createdAt);
+      files.shareFile({ uri, mimeType: BACKUP_MIME_TYPE }).then(() => setLastBackupAt(createdAt), reportFailure);
     } catch (error) {
       reportFailure(error);
     }

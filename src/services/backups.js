@@ -1,14 +1,20 @@
 import { insertBoothSnapshots, listBoothSnapshots } from '../db/boothSnapshots';
 import { listPhotoNames } from '../domain/backupFormat';
+import { AppError } from '../utils/AppError';
 import { toDay } from '../utils/dates';
 import { assertBackupSize, packBackup, unpackBackup } from './backupArchive';
 
 export const BACKUP_MIME_TYPE = 'application/zip';
 
-/** Resolves with `{ fileName, bytes, createdAt }` of a file that holds every booth and photo, but no plan state. */
+/**
+ * Resolves with `{ fileName, bytes, createdAt }` of a file that holds every booth and photo, but no plan state.
+ * Rejects with 'backup_empty' when there is no booth, because that file could overwrite a backup of the same date.
+ */
 export async function createBackup({ database, photoStore }) {
   const createdAt = Date.now();
   const snapshots = await database.runQuery(listBoothSnapshots);
+  if (snapshots.length === 0) throw new AppError('backup_empty', 'A backup must have at least 1 booth, got 0');
+
   const photos = new Map();
   for (const photoName of listPhotoNames(snapshots)) {
     const bytes = await photoStore.readPhoto(photoName);

@@ -50,15 +50,25 @@ describe('Back up', () => {
     expect(screen.getByText('Last backup: Jan 17, 2027, 2:41 PM')).toBeOnTheScreen();
   });
 
-  test('does not count a file that could not be written', async () => {
+  test.each(['writeOutboxFile', 'shareFile'])('records no date after %s failed', async (methodName) => {
     const { services } = await renderApp({ booths: [BOOTH] });
-    services.files.writeOutboxFile.mockRejectedValue(new Error('ENOSPC'));
+    services.files[methodName].mockRejectedValue(new Error('ENOSPC'));
     await pressButton('Settings');
 
     await pressButton('Back up');
 
     expect(screen.getByText('Could not make the backup')).toBeOnTheScreen();
     expect(screen.getByText('No backup yet')).toBeOnTheScreen();
+  });
+
+  test('shows a message instead of sharing a file without booths', async () => {
+    const { services } = await renderApp();
+    await pressButton('Settings');
+
+    await pressButton('Back up');
+
+    expect(screen.getByText(/^This phone has no booths yet/)).toBeOnTheScreen();
+    expect(services.files.sharedFiles).toEqual([]);
   });
 });
 

@@ -53,6 +53,7 @@ export default {
     archived: '{{count, integer}} archived: the free plan has one active booth.',
   },
   errors: {
+    backup_empty: 'This phone has no booths yet. To bring them from a backup file, tap Restore.',
     backup_foreign: 'This is not a Wanpan backup. Look for a file whose name starts with “wanpan-backup”.',
     backup_damaged: 'This backup is incomplete or damaged. Download or send it again, or choose another backup.',
     backup_too_new: 'This backup was made by a newer version of Wanpan. Update the app to restore it.',

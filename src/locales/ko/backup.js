@@ -43,14 +43,15 @@ export default {
     freeNote: '휴대폰에 있는 데이터는 덮어쓰지 않아요. 무료 플랜은 부스 1개만 운영할 수 있어서 나머지는 보관돼요.',
     confirm: '부스 {{count, integer}}개 복원',
     nothingSelected: '추가할 부스가 없어요',
-    failed: '복원되지 않았어요',
+    failed: '복원하지 못했어요',
     done: '부스 {{count, integer}}개를 복원했어요',
     archived: '무료 플랜이라 {{count, integer}}개는 보관했어요.',
   },
   errors: {
+    backup_empty: '아직 백업할 부스가 없어요. 백업 파일에서 가져오려면 복원을 눌러 주세요.',
     backup_foreign: '완판 백업 파일이 아니에요. 이름이 “wanpan-backup”으로 시작하는 파일을 찾아 주세요.',
     backup_damaged: '백업이 잘렸거나 손상됐어요. 파일을 다시 받거나 다른 백업을 골라 주세요.',
-    backup_too_new: '더 새로운 버전의 완판에서 만든 백업이에요. 앱을 업데이트해 주세요.',
-    backup_too_large: '백업은 {{maxMegabytes}}MB까지만 가능한데, 이 백업은 더 커요.',
+    backup_too_new: '최신 버전의 완판에서 만든 백업이에요. 앱을 업데이트해 주세요.',
+    backup_too_large: '백업 파일이 최대 용량 {{maxMegabytes}}MB를 넘어요.',
   },
 };
