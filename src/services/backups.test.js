@@ -1,11 +1,15 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { describeDemoBooths, getDemoPhotoName } from '../../dev/sampleData/demoBooths';
+import { buildBoothWorkbook } from '../../test/support/exportWorkbook';
+import { readWorkbook } from '../../test/support/readWorkbook';
 import { listRows, openTestDatabase, seedBooth, seedPaidPlan } from '../../test/support/testDatabase';
 import { buildPickedFile, createTestServices } from '../../test/support/testServices';
 import { MAX_BACKUP_BYTES } from '../constants/limits';
 import { listBoothSnapshots } from '../db/boothSnapshots';
 import { toSnakeCase } from '../db/connection';
+import { getSalesStats } from '../db/salesStats';
+import { getSettlementReport } from '../db/settlementReport';
 import { BACKUP_COLUMNS } from '../domain/backupFormat';
 import { packBackup } from './backupArchive';
 import { createBackup, readBackup, restoreBooths } from './backups';
@@ -68,6 +72,21 @@ describe('a restore on an empty install', () => {
     expect(await target.database.runQuery(listBoothSnapshots)).toEqual(
       await source.database.runQuery(listBoothSnapshots),
     );
+  });
+
+  test.each([
+    ['stats', (database, boothId) => database.runQuery(getSalesStats, { boothId })],
+    ['settlement', (database, boothId) => database.runQuery(getSettlementReport, { boothId })],
+    ['workbook', async (database, boothId) => readWorkbook(await buildBoothWorkbook(database, boothId))],
+  ])('gives the same %s', async (_subject, readReport) => {
+    const source = await createDemoInstall();
+    const [{ id: boothId }] = await listRows(source.database, 'booths');
+
+    const target = await copyToEmptyInstall(source);
+
+    // On the free plan the workbook would hold only the latest sales.
+    for (const { database } of [source, target]) await seedPaidPlan(database);
+    expect(await readReport(target.database, boothId)).toEqual(await readReport(source.database, boothId));
   });
 
   test('gives the same photos', async () => {
