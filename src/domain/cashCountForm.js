@@ -18,22 +18,25 @@ export function buildCashCountFormValues({ countedTotal, denominationCounts }) {
   ]);
   return {
     mode: denominationCounts ? 'denominations' : 'total',
-    countedTotal: formatOptionalInteger(countedTotal),
+    countedTotal: denominationCounts ? '' : formatOptionalInteger(countedTotal),
     ...Object.fromEntries(countEntries),
   };
 }
 
-/** Returns `{ countedTotal, denominationCounts }`. Both are null when the mode's fields are blank or one is invalid. */
+/**
+ * Returns `{ countedTotal, denominationCounts }`. Both are null when the fields are blank or one is invalid.
+ * The total field applies until a denomination is filled in, so a change of mode alone does not erase a count.
+ */
 export function parseCashCountFormValues(values) {
-  if (values.mode === 'total') {
-    return { ...EMPTY_COUNT, countedTotal: parseWholeNumber(values.countedTotal, MAX_CASH_COUNT).value ?? null };
-  }
-
   const filledFields = FACE_VALUES.map((faceValue) => ({
     faceValue,
     ...parseWholeNumber(values[getCountFieldName(faceValue)], MAX_DENOMINATION_COUNT),
   })).filter((field) => field.value !== null);
-  if (filledFields.length === 0 || filledFields.some((field) => field.errorCode)) return EMPTY_COUNT;
+
+  if (values.mode === 'total' || filledFields.length === 0) {
+    return { ...EMPTY_COUNT, countedTotal: parseWholeNumber(values.countedTotal, MAX_CASH_COUNT).value ?? null };
+  }
+  if (filledFields.some((field) => field.errorCode)) return EMPTY_COUNT;
 
   const denominationCounts = Object.fromEntries(filledFields.map((field) => [field.faceValue, field.value]));
   return { countedTotal: sumDenominations(denominationCounts), denominationCounts };

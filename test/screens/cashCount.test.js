@@ -86,6 +86,16 @@ describe('a count by total', () => {
     expect(await listRows(database, 'cash_counts')).toMatchObject([{ cashFloat: 100_000, countedTotal: null }]);
   });
 
+  test('is kept when it is saved from blank notes and coins', async () => {
+    const { database } = await renderCashCount(SHORT_BOOTH);
+
+    await pressButton('Edit count');
+    await pressButton('Notes and coins');
+    await pressButton('Save');
+
+    expect(await listRows(database, 'cash_counts')).toMatchObject([{ countedTotal: 115_000 }]);
+  });
+
   test('is not blocked by an invalid count of notes', async () => {
     const { database } = await renderCashCount(BOOTH);
     await enterDenominations({ '₩50,000': '1.5' });
@@ -125,6 +135,18 @@ describe('a count by notes and coins', () => {
     await pressButton('Total');
 
     expect(screen.getByLabelText('Cash in the box')).toHaveDisplayValue('110,000');
+  });
+
+  test('clears the error of the total that its sum replaces', async () => {
+    await renderCashCount(BOOTH);
+    await pressButton('Count cash');
+    await fillField('Cash in the box', '1.5');
+    await pressButton('Notes and coins');
+    await fillField('₩10,000', '11');
+
+    await pressButton('Total');
+
+    expect(screen.queryByText('Enter a whole number, 0 or more.')).toBeNull();
   });
 
   test('refuses a fractional count, also after a switch of mode', async () => {

@@ -30,7 +30,10 @@ export default function CashCountSheet({ boothId, cashDay, dateLabel, onClose })
   const { expectedTotal, difference } = reconcileCash({ ...currentCashDay, countedTotal });
 
   function changeMode(mode) {
-    if (mode === 'total' && countedTotal !== null) form.setValue('countedTotal', formatInteger(countedTotal));
+    if (mode === 'total' && countedTotal !== null) {
+      form.setValue('countedTotal', formatInteger(countedTotal));
+      form.clearErrors('countedTotal');
+    }
     form.setValue('mode', mode);
   }
 
