@@ -75,6 +75,6 @@ function addProductSheet(workbook, { totals, ownerNames, t }) {
   appendTable(sheet, { columns, records, hasFilter: true });
   appendTotalRow(sheet, {
     columns,
-    record: { item: t('salesExport.total'), qty: totals.unitCount, revenue: totals.revenue },
+    record: { item: t('settlement.total'), qty: totals.unitCount, revenue: totals.revenue },
   });
 }

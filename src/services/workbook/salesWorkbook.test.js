@@ -158,6 +158,8 @@ describe('the settlement sheet', () => {
 
   test.each([
     ['Choose who holds the money in Stats > Settlement to see who pays whom.', { holderNames: {} }],
+    ['Shares must total 100% to work out who pays whom.', { members: [BOOTH.members[0], { name: 'Jun' }] }],
+    ['Nobody owes anything.', { sales: [STICKER_SALE], expenses: [], holderNames: { cash: 'Mina' } }],
     ['The shared pool is split equally.', { isEqualSplit: true }],
     ['Shares total 50%, not 100%, so the shared pool is not split.', { members: [BOOTH.members[0], { name: 'Jun' }] }],
     [
@@ -186,7 +188,7 @@ describe('on the free plan with 31 sales', () => {
 });
 
 test('names the sheets in Korean', async () => {
-  expect(Object.keys(await exportSheets({}, 'ko'))).toEqual(['판매 기록', '굿즈별 합계', '정산']);
+  expect(Object.keys(await exportSheets({}, 'ko'))).toEqual(['판매 내역', '굿즈별 합계', '정산']);
 });
 
 test.each([

@@ -27,7 +27,7 @@ function appendMemberShares(sheet, { report: { members, isEqualSplit, settlement
     sharePercent: isEqualSplit ? null : member.sharePercent,
   }));
   const undistributedRecord = {
-    member: t('salesExport.undistributed'),
+    member: t('settlement.undistributed'),
     poolShare: undistributed,
     total: undistributed,
   };
@@ -36,14 +36,14 @@ function appendMemberShares(sheet, { report: { members, isEqualSplit, settlement
   appendTotalRow(sheet, {
     columns,
     record: {
-      member: t('salesExport.total'),
+      member: t('settlement.total'),
       ownRevenue: revenue - poolRevenue,
       poolShare: poolRevenue,
       total: revenue,
     },
   });
   if (members.length === 0) appendNote(sheet, t('salesExport.notes.noMembers'));
-  else if (!isSplitValid) appendNote(sheet, t('salesExport.notes.invalidSplit', { sharePercentTotal }));
+  else if (!isSplitValid) appendNote(sheet, t('settlement.invalidShares', { sharePercentTotal }));
   else if (isEqualSplit) appendNote(sheet, t('salesExport.notes.equalSplit'));
 }
 
@@ -57,7 +57,7 @@ function appendMethodTotals(sheet, { totals, report, memberNames, t }) {
     saleCount,
   }));
 
-  appendTitle(sheet, t('salesExport.titles.methods'));
+  appendTitle(sheet, t('salesExport.methodsTitle'));
   appendTable(sheet, { columns, records });
 }
 
@@ -69,9 +69,9 @@ function appendExpenses(sheet, { report, memberNames, t }) {
     amount,
   }));
 
-  appendTitle(sheet, t('salesExport.titles.expenses'));
+  appendTitle(sheet, t('expenses.title'));
   appendTable(sheet, { columns, records });
-  appendTotalRow(sheet, { columns, record: { expense: t('salesExport.total'), amount: report.expenseTotal } });
+  appendTotalRow(sheet, { columns, record: { expense: t('settlement.total'), amount: report.expenseTotal } });
 }
 
 function appendBalances(sheet, { report, memberNames, t }) {
@@ -86,7 +86,7 @@ function appendBalances(sheet, { report, memberNames, t }) {
   });
   const records = report.balances.map((balance) => ({ ...balance, member: memberNames.get(balance.memberId) }));
 
-  appendTitle(sheet, t('salesExport.titles.balances'));
+  appendTitle(sheet, t('balances.title'));
   appendTable(sheet, { columns, records });
   appendNote(sheet, t('salesExport.notes.balanceFormula'));
   appendNote(sheet, t('salesExport.notes.balanceSign'));
@@ -100,7 +100,9 @@ function appendPayouts(sheet, { report: { payouts, payoutBlocker }, memberNames,
     amount,
   }));
 
-  appendTitle(sheet, t('salesExport.titles.payouts'));
-  if (records.length > 0) appendTable(sheet, { columns, records });
-  else appendNote(sheet, t(`salesExport.noPayouts.${payoutBlocker ?? 'settled'}`));
+  appendTitle(sheet, t('payouts.title'));
+  if (payoutBlocker === 'invalid_shares') appendNote(sheet, t('payouts.invalidShares'));
+  else if (payoutBlocker === 'missing_holders') appendNote(sheet, t('salesExport.notes.missingHolders'));
+  else if (records.length === 0) appendNote(sheet, t('payouts.none'));
+  else appendTable(sheet, { columns, records });
 }
