@@ -112,6 +112,17 @@ describe('the day filter', () => {
 
     expect(screen.getByText('Revenue · 1 sale · 3 pcs')).toBeOnTheScreen();
   });
+
+  test('does not show the booth as empty while all days are loading', async () => {
+    const { services } = await renderStats({ sales: [SALES[0], { ...SALES[2], status: 'voided' }] });
+    await pressButton('All days');
+    await pressButton('Today');
+    services.databaseFile.interceptStatement(/last_sale_at/, () => new Promise(() => {}));
+
+    await pressButton('Show all days');
+
+    expect(screen.queryByText('No sales yet')).toBeNull();
+  });
 });
 
 describe('the graph', () => {

@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { space } from '../../constants/theme';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { splitIntoChunks } from '../../utils/collections';
 import { sharedStyles } from '../sharedStyles';
 import MethodTotalsCard from './MethodTotalsCard';
@@ -17,6 +19,7 @@ const LIST_WINDOW_SIZE = 5;
 /** Shows a result of `getSalesStats`. A tap on a product plots it or, in Sum selected mode, checks it. */
 export default function SalesBreakdown({ stats, members, onPlotProduct }) {
   const { methodTotals, productTotals } = stats.totals;
+  const isFocused = useIsFocused();
   const listRef = useRef(null);
   const summaryHeightRef = useRef(0);
   const [headerHeight, setHeaderHeight] = useState(0);
@@ -46,6 +49,8 @@ export default function SalesBreakdown({ stats, members, onPlotProduct }) {
     onPlotProduct(null);
     setCheckedIds(isSumMode ? null : new Set());
   }
+
+  useAndroidBackButton(isFocused && isSumMode, toggleSumMode);
 
   function storeSummaryHeight(event) {
     summaryHeightRef.current = event.nativeEvent.layout.height;

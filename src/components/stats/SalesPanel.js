@@ -22,7 +22,7 @@ export default function SalesPanel({ day, onClearDay }) {
         if (stats.totals.saleCount > 0) {
           return <SalesBreakdown stats={stats} members={booth.members} onPlotProduct={setProductId} />;
         }
-        if (day !== null) return <EmptyDay onClearDay={onClearDay} />;
+        if (stats.day !== null) return <EmptyDay onClearDay={onClearDay} />;
         return <EmptyBooth canSell={booth.readOnlyReason === null} />;
       }}
     </QueryContent>
