@@ -14,20 +14,19 @@ export function useCameraAccess() {
   const requestAccess = useCallback(() => resolveAccess(camera.requestPermission()).then(setAccess), [camera]);
 
   useEffect(() => {
-    function refreshAccess() {
-      resolveAccess(camera.getPermission()).then(setAccess);
-    }
+    resolveAccess(camera.getPermission()).then((initialAccess) => {
+      setAccess(initialAccess);
+      // After a dismissed dialog, Android reports 'blocked' until the next request. A real block shows no dialog.
+      if (initialAccess === 'undetermined' || initialAccess === 'blocked') requestAccess();
+    });
+  }, [camera, requestAccess]);
 
-    refreshAccess();
+  useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') refreshAccess();
+      if (appState === 'active') resolveAccess(camera.getPermission()).then(setAccess);
     });
     return () => subscription.remove();
   }, [camera]);
-
-  useEffect(() => {
-    if (access === 'undetermined') requestAccess();
-  }, [access, requestAccess]);
 
   return { access, requestAccess };
 }

@@ -48,6 +48,15 @@ test('asks for the permission on the first visit', async () => {
   expect(getButton('Take photo')).toBeEnabled();
 });
 
+test('asks on the next visit after a dismissed dialog, which Android reports as blocked', async () => {
+  const camera = createCameraWithAccess('blocked');
+  camera.requestPermission.mockResolvedValue(CAMERA_PERMISSIONS.granted);
+
+  await renderPickupCamera({ camera });
+
+  expect(getButton('Take photo')).toBeEnabled();
+});
+
 test('does not ask again by itself after a denial', async () => {
   const { camera } = await renderPickupCamera({ camera: createCameraWithAccess('denied') });
 
