@@ -29,6 +29,9 @@ export function usePickupEntry(boothId) {
   }
 
   async function showResult({ pickup, isDuplicate }) {
+    // The first of two overlapping saves has closed the screen, and the second would report a false duplicate.
+    if (!navigation.isFocused()) return;
+
     if (isDuplicate) {
       haptics.playTap();
       const opensRecord = await openOverlay(DuplicatePickupSheet, { pickup });
@@ -36,7 +39,7 @@ export function usePickupEntry(boothId) {
     } else {
       haptics.playSuccess();
     }
-    if (navigation.isFocused()) navigation.goBack();
+    navigation.goBack();
     openOverlay(PickupDetailsSheet, { pickup });
   }
 

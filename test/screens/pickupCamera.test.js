@@ -205,6 +205,17 @@ describe('a typed code', () => {
     expect(getButton('ORDER-12, Pending')).toBeOnTheScreen();
   });
 
+  test('is not its own duplicate when the return key and Save are pressed together', async () => {
+    await renderPickupCamera();
+    await pressButton('Type a code');
+    await fillField('Pickup code', 'ORDER-12');
+
+    fireEvent(screen.getByLabelText('Pickup code'), 'submitEditing');
+    await pressButton('Save');
+
+    expect(getButton('Hand over')).toBeOnTheScreen();
+  });
+
   test('cannot be blank', async () => {
     await renderPickupCamera();
 
