@@ -39,6 +39,12 @@ test('lists each code with its status, time and note, newest first', async () =>
   ]);
 });
 
+test('shows the hand-over time of a handed pickup', async () => {
+  await renderPickups([{ ...PICKUPS[0], handedAt: Date.parse('2027-01-17T13:58:00+09:00') }]);
+
+  expect(listRowLabels()).toEqual(['ORDER-1, Handed over, 1:58 PM']);
+});
+
 test('shortens a long code at its start', async () => {
   await renderPickups([{ rawCode: 'https://forms.example.com/pickup/A7K2-0419' }]);
 
@@ -65,7 +71,16 @@ describe('handing over', () => {
     expect(await listRows(database, 'pickup_scans')).toEqual(pickups);
   });
 
-  test('the counts follow', async () => {
+  test('Undo cannot change the status behind open details', async () => {
+    await renderPickups();
+    await pressButton('ORDER-2');
+
+    await pressButton('Details of ORDER-2');
+
+    expect(screen.queryByText('Undo')).toBeNull();
+  });
+
+  test('updates the counts of the filters', async () => {
     await renderPickups();
 
     await pressButton('ORDER-2');
@@ -74,7 +89,7 @@ describe('handing over', () => {
     expect(filterLabels).toEqual(['All 3', 'Pending 1', 'Handed over 2']);
   });
 
-  test('a double tap in the Pending filter spares the row that moves up', async () => {
+  test('a double tap in the Pending filter hands over one pickup', async () => {
     await renderPickups();
     await pressButton('Pending 2');
 

@@ -2,6 +2,7 @@ import { useCallback, useRef } from 'react';
 import { FlatList } from 'react-native';
 
 import { useOpenOverlay } from '../../context/OverlayContext';
+import { useToastActions } from '../../context/ToastContext';
 import { usePickupStatusToggle } from '../../hooks/usePickupStatusToggle';
 import { usePickupTimeFormatter } from '../../hooks/usePickupTimeFormatter';
 import CardSegment from '../CardSegment';
@@ -13,6 +14,7 @@ const DOUBLE_TAP_INTERVAL_MS = 400;
 
 export default function PickupList({ pickups, isPendingOnly, isReadOnly, onEndReached }) {
   const openOverlay = useOpenOverlay();
+  const { hideToast } = useToastActions();
   const toggleStatus = usePickupStatusToggle();
   const formatTime = usePickupTimeFormatter();
   const lastHandOverAtRef = useRef(-Infinity);
@@ -27,19 +29,22 @@ export default function PickupList({ pickups, isPendingOnly, isReadOnly, onEndRe
     [isPendingOnly, toggleStatus],
   );
   const openDetails = useCallback(
-    (pickup) => openOverlay(PickupDetailsSheet, { pickup, isReadOnly }),
-    [isReadOnly, openOverlay],
+    (pickup) => {
+      // The sheet keeps `pickup` as it is now, so saving its note would revert a later Undo.
+      hideToast();
+      openOverlay(PickupDetailsSheet, { pickup, isReadOnly });
+    },
+    [hideToast, isReadOnly, openOverlay],
   );
 
   return (
     <FlatList
       data={pickups}
-      keyExtractor={(pickup) => pickup.id}
       renderItem={({ item: pickup, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === pickups.length - 1}>
           <PickupRow
             pickup={pickup}
-            timeText={formatTime(pickup.scannedAt)}
+            timeText={formatTime(pickup.handedAt ?? pickup.scannedAt)}
             isReadOnly={isReadOnly}
             onHandOver={handOverPickup}
             onOpenDetails={openDetails}
