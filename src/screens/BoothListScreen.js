@@ -20,6 +20,8 @@ export default function BoothListScreen({ navigation }) {
   const [lastBoothId, setLastBoothId] = useStoredSetting('lastBoothId');
 
   function openBooth(booth) {
+    // The opened booth moves to the top, so the second tap of a double tap reaches another card.
+    if (!navigation.isFocused()) return;
     setLastBoothId(booth.id);
     navigation.navigate('BoothHub', { boothId: booth.id });
   }

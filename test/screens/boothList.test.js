@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { advanceTime, getButton, pressButton } from '../support/interactions';
+import { advanceTime, getButton, pressButton, pressElement } from '../support/interactions';
 import { renderApp, restartApp } from '../support/renderApp';
 
 const STICKER_LINES = [{ productName: 'Sticker' }];
@@ -61,6 +61,16 @@ describe('a card', () => {
     await pressButton('Moonlight Cats');
 
     expect(screen.getByRole('tab', { name: 'POS' })).toBeSelected();
+  });
+
+  test('ignores the second tap of a double tap, which reaches it after the list is reordered', async () => {
+    await renderApp({ booths: [{ name: 'Booth A' }, { name: 'Booth B' }], isPaid: true });
+    const otherCard = getButton('Booth B');
+
+    await pressButton('Booth A');
+    await pressElement(otherCard);
+
+    expect(screen.getByRole('heading', { name: 'Booth A' })).toBeOnTheScreen();
   });
 
   test('of an archived booth shows the totals of all days', async () => {
