@@ -2,13 +2,13 @@ import { createCart, isCartEmpty } from '../domain/cart';
 import { AppError } from '../utils/AppError';
 import { groupBy } from '../utils/collections';
 
-/** Resolves with the booth's current cart, or with null when it has no lines. */
+/** Resolves with the booth's current cart, or with null when it has none. */
 export async function getCurrentCart(connection, { boothId }) {
   const [cart] = await listCarts(connection, { boothId, isHeld: false });
-  return cart && !isCartEmpty(cart) ? cart : null;
+  return cart ?? null;
 }
 
-/** Lists the booth's held carts, each with `heldAt`, oldest first. Deleting products can leave one without lines. */
+/** Lists the booth's held carts, each with `heldAt`, oldest first. */
 export function listHeldCarts(connection, { boothId }) {
   return listCarts(connection, { boothId, isHeld: true });
 }
@@ -27,7 +27,7 @@ export async function resumeHeldCart(connection, { boothId, cartId, currentCart 
   await holdCurrentCart(connection, { boothId, cart: currentCart });
   await connection.updateRows('carts', { heldAt: null }, { id: cartId, boothId });
   const cart = await getCurrentCart(connection, { boothId });
-  if (!cart) throw new AppError('cart_missing', `Cart ${cartId} of booth ${boothId} is missing or has no lines`);
+  if (!cart) throw new AppError('cart_missing', `Booth ${boothId} has no cart with id ${cartId}`);
   return cart;
 }
 
@@ -47,27 +47,28 @@ async function replaceCurrentCart(connection, { boothId, cart, heldAt }) {
   if (isCartEmpty(cart)) return;
 
   await connection.insertRows('carts', [{ id: cart.id, boothId, manualDiscount: cart.manualDiscount, heldAt }]);
-  // The join skips a product that was deleted after it entered the cart. CROSS keeps the lines as the outer loop.
+  // The join stores a null product_id for a product that was deleted after it entered the cart.
   await connection.runStatement(
     `INSERT INTO cart_lines (cart_id, product_id, qty, position)
      SELECT ?, products.id, line.value ->> 'qty', line.key
-     FROM json_each(?) AS line CROSS JOIN products ON products.id = line.value ->> 'productId'
-     WHERE products.booth_id = ?`,
+     FROM json_each(?) AS line
+     LEFT JOIN products ON products.id = line.value ->> 'productId' AND products.booth_id = ?`,
     [cart.id, JSON.stringify(cart.lines), boothId],
   );
 }
 
+// The line of a product that no longer exists has a null `productId`.
 async function listCarts(connection, { boothId, isHeld }) {
   const rows = await connection.getAll(
     `SELECT id, manual_discount, held_at, product_id, qty
-     FROM carts LEFT JOIN cart_lines ON cart_id = id
+     FROM carts JOIN cart_lines ON cart_id = id
      WHERE booth_id = ? AND (held_at IS NOT NULL) = ?
      ORDER BY held_at, carts.rowid, position`,
     [boothId, isHeld],
   );
   return [...groupBy(rows, (row) => row.id).values()].map((cartRows) => {
     const { id, manualDiscount, heldAt } = cartRows[0];
-    const lines = cartRows.filter((row) => row.productId !== null).map(({ productId, qty }) => ({ productId, qty }));
+    const lines = cartRows.map(({ productId, qty }) => ({ productId, qty }));
     return { ...createCart(id), lines, manualDiscount, heldAt };
   });
 }

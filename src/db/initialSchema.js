@@ -106,12 +106,13 @@ CREATE TABLE carts (
 CREATE INDEX carts_by_booth ON carts (booth_id);
 CREATE UNIQUE INDEX current_cart_by_booth ON carts (booth_id) WHERE held_at IS NULL;
 
+-- The line of a deleted product stays, without product_id, until POS drops it with a notice.
 CREATE TABLE cart_lines (
   cart_id TEXT NOT NULL REFERENCES carts ON DELETE CASCADE,
-  product_id TEXT NOT NULL REFERENCES products ON DELETE CASCADE,
+  product_id TEXT REFERENCES products ON DELETE SET NULL,
   qty INTEGER NOT NULL CHECK (qty BETWEEN 1 AND 999),
   position INTEGER NOT NULL CHECK (position >= 0),
-  PRIMARY KEY (cart_id, product_id)
+  UNIQUE (cart_id, product_id)
 ) STRICT;
 CREATE INDEX cart_lines_by_product ON cart_lines (product_id);
 

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentBooth } from '../context/BoothContext';
 import { useDatabase } from '../context/DatabaseContext';
 import { useServices } from '../context/ServicesContext';
 import { useToastActions } from '../context/ToastContext';
@@ -19,6 +20,7 @@ export function useCartStore({ boothId, storedCart, catalog }) {
   const { createId } = useServices();
   const { showToast } = useToastActions();
   const database = useDatabase();
+  const { readOnlyReason } = useCurrentBooth();
 
   const [cartStore] = useState(() =>
     createPersistedStore({
@@ -33,6 +35,9 @@ export function useCartStore({ boothId, storedCart, catalog }) {
   );
 
   useEffect(() => {
+    // A read-only booth cannot store the removal, so the notice would repeat on every visit.
+    if (readOnlyReason) return undefined;
+
     function removeUnavailableLines() {
       const productIds = listUnavailableProductIds(cartStore.getState(), catalog);
       if (productIds.length === 0) return;
@@ -46,7 +51,7 @@ export function useCartStore({ boothId, storedCart, catalog }) {
 
     removeUnavailableLines();
     return cartStore.subscribe(removeUnavailableLines);
-  }, [cartStore, catalog, showToast, t]);
+  }, [cartStore, catalog, readOnlyReason, showToast, t]);
 
   return cartStore;
 }

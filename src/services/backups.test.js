@@ -7,6 +7,7 @@ import { listRows, openTestDatabase, seedBooth, seedPaidPlan } from '../../test/
 import { buildPickedFile, createTestServices } from '../../test/support/testServices';
 import { MAX_BACKUP_BYTES } from '../constants/limits';
 import { listBoothSnapshots } from '../db/boothSnapshots';
+import { saveCurrentCart } from '../db/carts';
 import { toSnakeCase } from '../db/connection';
 import { getSalesStats } from '../db/salesStats';
 import { getSettlementReport } from '../db/settlementReport';
@@ -93,6 +94,17 @@ describe('a restore on an empty install', () => {
     const target = await copyToEmptyInstall(await createDemoInstall());
 
     expect([...target.photoStore.bytesByPhotoName]).toEqual([[PHOTO_NAME, PHOTO_BYTES]]);
+  });
+
+  test('keeps the cart line of a deleted product', async () => {
+    const source = await createInstall();
+    const { boothId } = await seedBooth(source.database, {});
+    const cart = { id: 'cart', manualDiscount: 0, lines: [{ productId: 'deleted', qty: 2 }] };
+    await source.database.runMutation(saveCurrentCart, { boothId, cart });
+
+    const target = await copyToEmptyInstall(source);
+
+    expect(await listRows(target.database, 'cart_lines')).toMatchObject([{ productId: null, qty: 2 }]);
   });
 
   test('leaves out the plan state', async () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { holdCurrentCart } from '../../src/db/carts';
 import { createCart } from '../../src/domain/cart';
-import { getButton, pressButton } from '../support/interactions';
+import { getButton, openTab, pressButton } from '../support/interactions';
 import { renderApp, renderBoothHub, restartApp } from '../support/renderApp';
 import { ACRYLIC_STAND, getCartBar, openCartSheet, pressButtons, sellProducts, STICKER } from '../support/selling';
 import { listRows } from '../support/testDatabase';
@@ -90,6 +90,19 @@ test('resuming drops a hidden item with a notice', async () => {
   await openHeldCartWithStickerHidden(['Acrylic stand', 'Sticker']);
 
   await pressButton('Resume');
+
+  expect(screen.getByText('1 item removed from the cart')).toBeOnTheScreen();
+  expect(getCartBar()).toHaveAccessibleName('1 item · 1 pc, ₩12,000, Cart');
+});
+
+test('resuming drops a deleted item with a notice', async () => {
+  await renderBoothHub(BOOTH);
+  await holdProducts(['Acrylic stand', 'Sticker']);
+  await openTab('Setup');
+  await pressButtons(['Sticker', 'Delete', 'Delete']);
+  await openTab('POS');
+
+  await pressButtons(['Held 1', 'Resume']);
 
   expect(screen.getByText('1 item removed from the cart')).toBeOnTheScreen();
   expect(getCartBar()).toHaveAccessibleName('1 item · 1 pc, ₩12,000, Cart');
