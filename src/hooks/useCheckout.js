@@ -21,7 +21,7 @@ const OPEN_CHECKOUT_WRITE_OPTIONS = { isReadOnlyExempt: true };
 export function useCheckout({ booth, catalog, cartStore, cartActions }) {
   const { t } = useTranslation();
   const { createId, haptics } = useServices();
-  const { showToast } = useToastActions();
+  const { showToast, hideToast } = useToastActions();
   const navigation = useNavigation();
   const openOverlay = useOpenOverlay();
   const database = useDatabase();
@@ -33,6 +33,8 @@ export function useCheckout({ booth, catalog, cartStore, cartActions }) {
 
   /** Resolves with whether the sale was saved. */
   function saveSale({ saleId, lines, method, received }) {
+    // During a slow write, the previous sale's Undo would be mistaken for this sale's.
+    hideToast();
     return cartStore.commitState(async (cart) => {
       if (cart.id !== saleId) return cart;
       const params = { boothId, saleId, lines, method, received };

@@ -2,17 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { saveCurrentCart } from '../../src/db/carts';
 import { changeLineQty, createCart } from '../../src/domain/cart';
-import { fillField, flushUpdates, getButton, openTab, pressButton } from '../support/interactions';
+import { advanceTime, fillField, flushUpdates, getButton, openTab, pressButton } from '../support/interactions';
 import { renderApp, renderBoothHub, restartApp, TABLET_VIEWPORT } from '../support/renderApp';
-import {
-  ACRYLIC_STAND,
-  getCartBar,
-  openCartSheet,
-  pressButtons,
-  sellProducts,
-  STICKER,
-  waitForSheetExit,
-} from '../support/selling';
+import { ACRYLIC_STAND, getCartBar, openCartSheet, pressButtons, sellProducts, STICKER } from '../support/selling';
 import { listRows } from '../support/testDatabase';
 
 const BOOTH = { products: [ACRYLIC_STAND, STICKER] };
@@ -62,9 +54,20 @@ describe('editing', () => {
     await openCartSheet();
 
     await pressButton('Checkout');
-    await waitForSheetExit();
+    await advanceTime(300);
 
     expect(screen.getByText('Received ₩3,000')).toBeOnTheScreen();
+  });
+
+  test("a double tap on the list's Checkout ends before Confirm appears", async () => {
+    await renderBoothHub(BOOTH);
+    await pressButton('Sticker');
+    await openCartSheet();
+
+    await pressButton('Checkout');
+    await advanceTime(299);
+
+    expect(screen.queryByText('Confirm')).not.toBeOnTheScreen();
   });
 
   test('Clear empties the cart', async () => {
@@ -85,6 +88,16 @@ describe('editing', () => {
     await pressButtons(['Clear', 'Acrylic stand', 'Undo']);
 
     expect(getCartBar()).toHaveAccessibleName('2 items · 2 pcs, ₩15,000, Cart');
+  });
+
+  test('undoing Clear adds the cleared lines to an open checkout', async () => {
+    await renderBoothHub(BOOTH);
+    await pressButton('Sticker');
+    await openCartSheet();
+
+    await pressButtons(['Clear', 'Acrylic stand', 'Checkout', 'Undo']);
+
+    expect(screen.getByText('Received ₩15,000')).toBeOnTheScreen();
   });
 
   test('a tap past 999 units says why it adds nothing', async () => {
@@ -176,6 +189,15 @@ describe('changes in Setup', () => {
     return app;
   }
 
+  async function openCheckoutBeforeReload(services) {
+    let finishRead;
+    services.databaseFile.interceptStatement(/FROM offers/, () => new Promise((resolve) => (finishRead = resolve)));
+    await openTab('POS');
+    await pressButton('Checkout');
+    finishRead();
+    await flushUpdates();
+  }
+
   test('the cart follows a price edit', async () => {
     await fillCartAndEditSticker();
 
@@ -190,15 +212,41 @@ describe('changes in Setup', () => {
     const { services } = await fillCartAndEditSticker();
     await fillField('Price', '3500');
     await pressButton('Save');
-    let finishRead;
-    services.databaseFile.interceptStatement(/FROM offers/, () => new Promise((resolve) => (finishRead = resolve)));
 
-    await openTab('POS');
-    await pressButton('Checkout');
-    finishRead();
-    await flushUpdates();
+    await openCheckoutBeforeReload(services);
 
     expect(screen.getByText('Received ₩15,500')).toBeOnTheScreen();
+  });
+
+  test('a checkout that loses its last item cannot be confirmed', async () => {
+    const { services } = await renderBoothHub(BOOTH);
+    await pressButton('Sticker');
+    await openTab('Setup');
+    await pressButtons(['Sticker', 'Active', 'Save']);
+
+    await openCheckoutBeforeReload(services);
+
+    expect(getButton('Confirm')).toBeDisabled();
+  });
+
+  test('a stored cart drops a deleted item with a notice after a restart', async () => {
+    const { services } = await fillCartAndEditSticker();
+    await pressButtons(['Delete', 'Delete']);
+
+    await restartIntoBooth(services);
+
+    expect(screen.getByText('1 item removed from the cart')).toBeOnTheScreen();
+    expect(getCartBar()).toHaveAccessibleName('1 item · 1 pc, ₩12,000, Cart');
+  });
+
+  test('a read-only booth gives no notice about its cart', async () => {
+    await fillCartAndEditSticker();
+    await pressButtons(['Delete', 'Delete', 'Back', 'More options', 'Archive']);
+
+    await pressButtons(['Archived', 'Moonlight Cats']);
+
+    expect(screen.getByText('Selling is off')).toBeOnTheScreen();
+    expect(screen.queryByText('1 item removed from the cart')).not.toBeOnTheScreen();
   });
 
   test.each([

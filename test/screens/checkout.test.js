@@ -142,6 +142,16 @@ describe('saving', () => {
     expect(screen.getByText('Sale saved')).toBeOnTheScreen();
   });
 
+  test("the previous sale's Undo is not offered during a slow write", async () => {
+    const { services } = await renderBoothHub(BOOTH);
+    await sellProducts(['Sticker']);
+    services.databaseFile.interceptStatement(/INTO sales/, () => new Promise(() => {}));
+
+    await pressButtons(['Acrylic stand', 'Checkout', 'Confirm']);
+
+    expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
+  });
+
   test('a failed write stores no part of the sale, keeps the cart and says so', async () => {
     const { database, services } = await renderBoothHub(BOOTH);
     services.databaseFile.failStatement(/INTO sale_lines/);

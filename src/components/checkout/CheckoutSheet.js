@@ -33,13 +33,13 @@ export default function CheckoutSheet({
   const layout = useCheckoutLayout();
   const booth = useStoreState(boothStore);
   const catalog = useStoreState(catalogStore);
-  // A snapshot rather than a subscription, so that the sheet still shows the sale while it slides out.
-  const [cart, setCart] = useState(cartStore.getState);
+  const cart = useCheckoutCart(cartStore);
   const [method, setMethod] = useState('cash');
   const [cashEntry, setCashEntry] = useState(null);
 
   const summary = useMemo(() => summarizeCart(cart, catalog), [cart, catalog]);
   const received = cashEntry?.amount ?? summary.total;
+  const canConfirm = summary.unitCount > 0 && (method !== 'cash' || isCashPaymentValid(summary.total, received));
 
   const [confirmSale, isSaving] = useAsyncAction(async () => {
     if (await onConfirm({ saleId: cart.id, lines: summary.lines, method, received })) onClose();
@@ -51,7 +51,6 @@ export default function CheckoutSheet({
       maxDiscount: summary.total + summary.manualDiscount,
     });
     if (manualDiscount === undefined) return;
-    setCart({ ...cart, manualDiscount });
     cartStore.updateState((currentCart) => ({ ...currentCart, manualDiscount }));
   }
 
@@ -71,12 +70,7 @@ export default function CheckoutSheet({
       header={<CheckoutHeader summary={summary} layout={layout} disabled={isSaving} onEditDiscount={editDiscount} />}
       contentStyle={{ gap: layout.sectionGap }}
       footer={
-        <ActionButton
-          label={t('checkout.confirm')}
-          disabled={method === 'cash' && !isCashPaymentValid(summary.total, received)}
-          isBusy={isSaving}
-          onPress={confirmSale}
-        />
+        <ActionButton label={t('checkout.confirm')} disabled={!canConfirm} isBusy={isSaving} onPress={confirmSale} />
       }
     >
       <SegmentedControl
@@ -109,4 +103,12 @@ export default function CheckoutSheet({
       </View>
     </BottomSheet>
   );
+}
+
+// Follows the current cart until it is sold or held, so that the sheet still shows it while it slides out.
+function useCheckoutCart(cartStore) {
+  const currentCart = useStoreState(cartStore);
+  const [cart, setCart] = useState(currentCart);
+  if (currentCart !== cart && currentCart.id === cart.id) setCart(currentCart);
+  return cart;
 }

@@ -9,6 +9,8 @@ import CartFooter from './CartFooter';
 import CartHeader from './CartHeader';
 import CartLineList from './CartLineList';
 
+const DOUBLE_TAP_TIMEOUT_MS = 300;
+
 /** The cart's lines on a phone. It closes when the cart becomes empty. */
 export default function CartSheet({ catalog, cartStore, cartActions, onCheckout, onClose }) {
   const { t } = useTranslation();
@@ -20,10 +22,10 @@ export default function CartSheet({ catalog, cartStore, cartActions, onCheckout,
     if (isEmpty) onClose();
   }, [isEmpty, onClose]);
 
-  // Confirm takes the position of this sheet's Checkout button, so it must not be there for the second of two taps.
+  // Confirm takes the position of this sheet's Checkout button, so the sheet stays mounted to absorb a second tap.
   function openCheckout() {
-    onClose();
-    setTimeout(onCheckout, durations.exitMs);
+    setTimeout(onClose, DOUBLE_TAP_TIMEOUT_MS - durations.exitMs);
+    setTimeout(onCheckout, DOUBLE_TAP_TIMEOUT_MS);
   }
 
   return (
