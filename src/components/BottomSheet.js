@@ -1,6 +1,6 @@
 import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,8 +8,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, radii, sizes, space } from '../constants/theme';
 import { CurrentOverlayContext } from '../context/OverlayContext';
 import { useAndroidBackButton } from '../hooks/useAndroidBackButton';
+import { useBottomPadding } from '../hooks/useBottomPadding';
 import { useSheetMotion } from '../hooks/useSheetMotion';
 import AppText from './AppText';
+import FormScrollView from './FormScrollView';
 
 /**
  * The root of every overlay. `children` scroll, between a fixed header (`title`, `header`) and a fixed `footer`.
@@ -28,6 +30,7 @@ export default function BottomSheet({
 }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const bottomPadding = useBottomPadding();
   const { isTopmost, isClosing, closeOverlay, removeOverlay } = useContext(CurrentOverlayContext);
 
   async function dismissSheet() {
@@ -47,7 +50,12 @@ export default function BottomSheet({
   }, [isTopmost, label]);
 
   return (
-    <View aria-hidden={!isTopmost} style={[StyleSheet.absoluteFill, isClosing && styles.closing]}>
+    <View
+      collapsable={false}
+      aria-hidden={!isTopmost}
+      onAccessibilityEscape={dismissSheet}
+      style={[StyleSheet.absoluteFill, isClosing && styles.closing]}
+    >
       <Animated.View style={[styles.backdrop, backdropStyle]}>
         <Pressable
           role="button"
@@ -56,12 +64,11 @@ export default function BottomSheet({
           style={StyleSheet.absoluteFill}
         />
       </Animated.View>
-      <KeyboardAvoidingView behavior="padding" style={[styles.positioner, { paddingTop: insets.top + space.sm }]}>
+      <View style={[styles.positioner, { paddingTop: insets.top + space.sm }]}>
         <Animated.View
           role="dialog"
           aria-label={label}
-          onAccessibilityEscape={dismissSheet}
-          style={[styles.panel, { paddingBottom: Math.max(insets.bottom, space.md) }, panelStyle]}
+          style={[styles.panel, { paddingBottom: bottomPadding }, panelStyle]}
         >
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false} style={styles.header}>
@@ -75,19 +82,15 @@ export default function BottomSheet({
             </View>
           </GestureDetector>
           {isScrollable ? (
-            <ScrollView
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.content, contentStyle]}
-            >
+            <FormScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, contentStyle]}>
               {children}
-            </ScrollView>
+            </FormScrollView>
           ) : (
             children
           )}
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
-      </KeyboardAvoidingView>
+      </View>
     </View>
   );
 }

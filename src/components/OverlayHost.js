@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { CurrentOverlayContext, useOverlayList } from '../context/OverlayContext';
+import KeyboardAvoidingArea from './KeyboardAvoidingArea';
+import { sharedStyles } from './sharedStyles';
 import ToastBanner from './ToastBanner';
 
 /**
@@ -13,19 +15,25 @@ export default function OverlayHost({ children }) {
 
   return (
     <>
-      <View collapsable={false} aria-hidden={topmostOverlay !== undefined} style={styles.content}>
+      <View collapsable={false} aria-hidden={topmostOverlay !== undefined} style={sharedStyles.fill}>
         {children}
       </View>
-      {overlays.map((overlay) => (
-        <CurrentOverlayContext key={overlay.key} value={{ ...overlay, isTopmost: overlay === topmostOverlay }}>
-          {overlay.element}
-        </CurrentOverlayContext>
-      ))}
+      {/* Always mounted, because KeyboardAvoidingView ignores a keyboard that opened before it mounted. */}
+      <KeyboardAvoidingArea style={styles.overlayLayer}>
+        <View style={styles.overlayBounds}>
+          {overlays.map((overlay) => (
+            <CurrentOverlayContext key={overlay.key} value={{ ...overlay, isTopmost: overlay === topmostOverlay }}>
+              {overlay.element}
+            </CurrentOverlayContext>
+          ))}
+        </View>
+      </KeyboardAvoidingArea>
       <ToastBanner />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1 },
+  overlayLayer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  overlayBounds: { flex: 1, pointerEvents: 'box-none' },
 });

@@ -1,7 +1,9 @@
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette, space } from '../constants/theme';
+import { useBottomPadding } from '../hooks/useBottomPadding';
+import KeyboardAvoidingArea from './KeyboardAvoidingArea';
 import ScreenHeader from './ScreenHeader';
 import { sharedStyles } from './sharedStyles';
 
@@ -11,17 +13,18 @@ import { sharedStyles } from './sharedStyles';
  */
 export default function ScreenLayout({ footer, children, ...headerProps }) {
   const insets = useSafeAreaInsets();
+  const bottomPadding = useBottomPadding();
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={sharedStyles.fill}>
+    <KeyboardAvoidingArea style={sharedStyles.fill}>
       <ScreenHeader {...headerProps} />
       <View style={[sharedStyles.fill, !footer && { paddingBottom: insets.bottom }]}>{children}</View>
       {footer && (
-        <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, space.md) }]}>
+        <View style={[styles.footer, { paddingBottom: bottomPadding }]}>
           <View style={[sharedStyles.centeredColumn, styles.footerContent]}>{footer}</View>
         </View>
       )}
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingArea>
   );
 }
 

@@ -24,12 +24,14 @@ export function useSheetMotion({ isClosing, onExitEnd, onDragDismiss }) {
   }, [isClosing, onExitEnd, progress]);
 
   const dragGesture = Gesture.Pan()
+    .withTestId('sheet-drag')
     .runOnJS(true)
     .activeOffsetY(DRAG_ACTIVATION_DISTANCE)
     .onUpdate((event) => dragOffset.set(Math.max(0, event.translationY)))
-    .onEnd((event) => {
+    .onEnd((event, isCompleted) => {
       dragOffset.set(withTiming(0, { duration: durations.enterMs }));
-      if (event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY) onDragDismiss();
+      const exceedsThreshold = event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY;
+      if (isCompleted && exceedsThreshold) onDragDismiss();
     });
 
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
