@@ -36,6 +36,8 @@ export default function FormNumberField({
       ref={ref}
       value={value}
       inputMode="numeric"
+      // The iOS number pad has no return key. This adds a button above it.
+      inputAccessoryViewButtonLabel={t('common.done')}
       onChangeText={(text) => onChange(regroupEditedDigits(value, text))}
       onBlur={onBlur}
       error={fieldState.error?.message}
