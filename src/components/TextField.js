@@ -46,6 +46,7 @@ export default function TextField({
         {Boolean(prefix) && <AppText color={value === '' ? palette.muted : palette.text}>{prefix}</AppText>}
         <TextInput
           aria-label={label}
+          accessibilityHint={error || hint || undefined}
           value={value}
           placeholderTextColor={palette.muted}
           cursorColor={palette.rose}
