@@ -45,8 +45,9 @@ export default function SwitchRow({ label, description, labelVariant = 'body', v
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  text: { flexGrow: 1, flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
+  // No flexGrow: Yoga would stretch a content-sized row to its parent's full width.
+  text: { flexShrink: 1 },
   track: {
     width: THUMB_SIZE + THUMB_TRAVEL + 4,
     padding: 2,
