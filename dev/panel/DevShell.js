@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
-import { DevSettings, Modal, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState } from 'react';
+import { Modal, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import ActionButton from '../../src/components/ActionButton';
 import { elevations, palette, radii, space } from '../../src/constants/theme';
@@ -29,23 +30,29 @@ function BrowserShell({ panel, children }) {
   );
 }
 
+// Expo Go's developer menu shows no custom items, so a long press with two fingers opens the panel.
 function PhoneShell({ panel, children }) {
   const [isPanelOpen, setIsPanelOpen] = useState(false);
-
-  useEffect(() => {
-    DevSettings.addMenuItem('Wanpan dev panel', () => setIsPanelOpen(true));
-  }, []);
+  const openGesture = Gesture.LongPress()
+    .withTestId('open-dev-panel')
+    .numberOfPointers(2)
+    .runOnJS(true)
+    .onStart(() => setIsPanelOpen(true));
 
   return (
-    <>
-      {children}
+    <GestureHandlerRootView>
+      <GestureDetector gesture={openGesture}>
+        <View collapsable={false} style={styles.fill}>
+          {children}
+        </View>
+      </GestureDetector>
       <Modal visible={isPanelOpen} animationType="slide" onRequestClose={() => setIsPanelOpen(false)}>
         <View style={styles.modalPanel}>
           {panel}
           <ActionButton variant="text" label="Close" onPress={() => setIsPanelOpen(false)} />
         </View>
       </Modal>
-    </>
+    </GestureHandlerRootView>
   );
 }
 
