@@ -1,11 +1,13 @@
 // Captures every scene of scenes/ into screenshots/<size>-<language>/, and checks each picture with axe.
 // Usage: npm run screenshots -- [scene name prefix ...] [--size small|phone|tablet] [--language en|ko] [--skip-axe]
+//                               [--workers count]
 //
 // A scene is `{ name, query, run }`. `query` holds the preview's URL options. `run(app)` receives the app driver with
 // `t` (the app's strings), `language` and `captureScreen(name)`.
 require('@babel/register')({ only: [/[\\/]src[\\/]/], ignore: [/node_modules/] });
 
 const { readdirSync } = require('node:fs');
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 const { parseArgs } = require('node:util');
 
@@ -18,6 +20,7 @@ const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const SCENE_TIME = new Date('2027-01-17T14:41:00+09:00');
 const ANIMATION_TIMEOUT_MS = 400;
+const MAX_DEFAULT_WORKER_COUNT = 4;
 const VIEWPORTS = {
   small: { width: 320, height: 568 },
   phone: { width: 390, height: 844 },
@@ -68,25 +71,33 @@ async function main() {
       size: { type: 'string', multiple: true, default: Object.keys(VIEWPORTS) },
       language: { type: 'string', multiple: true, default: ['en', 'ko'] },
       'skip-axe': { type: 'boolean', default: false },
+      workers: { type: 'string', default: String(Math.min(availableParallelism(), MAX_DEFAULT_WORKER_COUNT)) },
     },
   });
+  const workerCount = Number(values.workers);
+  if (!(workerCount >= 1)) throw new RangeError(`--workers must be at least 1, got ${values.workers}`);
   const scenes = readdirSync(SCENE_DIRECTORY)
     .flatMap((fileName) => require(path.join(SCENE_DIRECTORY, fileName)))
     .filter((scene) => prefixes.length === 0 || prefixes.some((prefix) => scene.name.startsWith(prefix)));
+  if (scenes.length === 0) throw new RangeError(`No scene name starts with ${prefixes.join(' or ')}`);
+  const jobs = scenes.flatMap((scene) =>
+    values.size.flatMap((size) => values.language.map((language) => ({ scene, size, language }))),
+  );
 
   const server = await startPreviewServer();
   const browser = await launchChromium(['--use-fake-device-for-media-stream']);
-  for (const scene of scenes) {
-    for (const size of values.size) {
-      for (const language of values.language) {
-        const problems = await captureScene({ browser, server, scene, size, language, skipsAxe: values['skip-axe'] });
-        console.log(
-          [`${problems.length === 0 ? 'ok' : 'FAILED'} ${scene.name} ${size}-${language}`, ...problems].join('\n  '),
-        );
-        if (problems.length > 0) process.exitCode = 1;
-      }
+
+  async function runWorker() {
+    while (jobs.length > 0) {
+      const { scene, size, language } = jobs.shift();
+      const problems = await captureScene({ browser, server, scene, size, language, skipsAxe: values['skip-axe'] });
+      const status = problems.length === 0 ? 'ok' : 'FAILED';
+      console.log([`${status} ${scene.name} ${size}-${language}`, ...problems].join('\n  '));
+      if (problems.length > 0) process.exitCode = 1;
     }
   }
+
+  await Promise.all(Array.from({ length: workerCount }, runWorker));
   await browser.close();
   server.close();
 }

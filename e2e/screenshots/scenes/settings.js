@@ -1,11 +1,5 @@
 const { readFileSync } = require('node:fs');
 
-async function chooseFile(app, buttonName, file) {
-  const pendingChooser = app.page.waitForEvent('filechooser');
-  await app.pressButton(buttonName);
-  await (await pendingChooser).setFiles(file);
-}
-
 module.exports = [
   {
     name: 'settings',
@@ -27,16 +21,16 @@ module.exports = [
 
       await app.pressButton(t('settings.restore'));
       await app.captureScreen('restore-start');
-      await chooseFile(app, t('restore.chooseFile'), { ...backupFile, buffer: backupFile.buffer.subarray(0, 500) });
+      await app.chooseFile(t('restore.chooseFile'), { ...backupFile, buffer: backupFile.buffer.subarray(0, 500) });
       await app.captureScreen('restore-damaged');
-      await chooseFile(app, t('restore.chooseFile'), backupFile);
+      await app.chooseFile(t('restore.chooseFile'), backupFile);
       await app.pressButton(t('restore.asCopy'));
       await app.captureScreen('restore-existing');
 
       await app.launch({ scenario: 'empty', language });
       await app.pressButton(t('settings.title'));
       await app.pressButton(t('settings.restore'));
-      await chooseFile(app, t('restore.chooseFile'), backupFile);
+      await app.chooseFile(t('restore.chooseFile'), backupFile);
       await app.captureScreen('restore-new');
       await app.pressButton(t('restore.confirm', { count: 2 }));
       await app.getText(t('restore.done', { count: 2 })).waitFor();
