@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { fillField, getButton, pressButton, pressElement } from '../support/interactions';
 import { renderReadOnlySettlement, renderSettlement } from '../support/renderSettlement';
@@ -69,6 +70,18 @@ test('names each missing field', async () => {
   expect(screen.getByText('Enter what it was for, or pick one below.')).toBeOnTheScreen();
   expect(screen.getByText('Enter the amount.')).toBeOnTheScreen();
   expect(screen.getByText('Choose who paid.')).toBeOnTheScreen();
+});
+
+test('dismisses the keyboard when only the payer is missing', async () => {
+  await renderExpenseList();
+  await pressButton('Add expense');
+  await pressButton('Booth fee');
+  await fillField('Amount', '150000');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await pressButton('Save');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 test.each([

@@ -1,6 +1,7 @@
+import { useImperativeHandle } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { MAX_EXPENSE_AMOUNT, MAX_EXPENSE_LABEL_LENGTH } from '../../constants/limits';
 import { space } from '../../constants/theme';
@@ -109,7 +110,9 @@ function PayerField({ control, members }) {
     name: 'payerMemberId',
     rules: { required: t('expenses.payerRequired') },
   });
-  const { value, onChange } = field;
+  const { ref, value, onChange } = field;
+  // Save focuses the first invalid field. The keyboard covers this one, so it must close to show the error.
+  useImperativeHandle(ref, () => ({ focus: () => Keyboard.dismiss() }));
 
   return (
     <ChoiceField
