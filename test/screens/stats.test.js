@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { getButton, openTab, pressButton } from '../support/interactions';
 import { renderBoothHub } from '../support/renderApp';
@@ -225,3 +226,16 @@ describe('Sum selected', () => {
     expect(screen.queryAllByRole('checkbox')).toEqual([]);
   });
 });
+
+if (Platform.OS === 'android') {
+  test('Android’s Back leaves Sum selected', async () => {
+    await renderStats();
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    await pressButton('Sum selected');
+    const [, pressBack] = addBackListener.mock.lastCall;
+
+    act(pressBack);
+
+    expect(getButton('Sum selected')).not.toBeChecked();
+  });
+}
