@@ -54,6 +54,7 @@ module.exports = [
       await app.openBooth();
       await openSettlement(app);
       await app.pressButton(t('cashCount.title'));
+      await app.getButton(t('cashCount.countCash')).waitFor();
       await app.captureScreen('1-cash-days');
       await app.pressButton(t('cashCount.setFloat'));
       await app.pressButton('₩100,000');
@@ -67,6 +68,10 @@ module.exports = [
       await app.fillField('₩500', '3');
       await app.captureScreen('4-denominations');
       await app.pressButton(t('common.save'));
+      await app.page
+        .getByRole('button', { name: t('cashCount.editCount') })
+        .nth(1)
+        .waitFor();
       await app.captureScreen('5-short');
       await app.pressButton(t('common.back'));
       await app.getButton(t('cashCount.title')).scrollIntoViewIfNeeded();

@@ -56,8 +56,9 @@ function BalanceSheet({ member, memberBalance }) {
     { operator: '+', label: t('balances.expensesPaid'), amount: expensesPaid },
     { operator: '−', label: t('balances.expenseShare'), amount: expenseShare },
   ];
-  if (undistributedKept > 0)
+  if (undistributedKept > 0) {
     terms.push({ operator: '+', label: t('settlement.undistributed'), amount: undistributedKept });
+  }
 
   return (
     <BottomSheet label={member.name} header={<MemberSheetHeader member={member} />}>

@@ -93,6 +93,5 @@ export default {
     modes: { total: 'Total', denominations: 'Notes and coins' },
     totalField: 'Cash in the box',
     totalHint: 'Count everything, including the float.',
-    kinds: { notes: 'Notes', coins: 'Coins' },
   },
 };

@@ -70,7 +70,7 @@ export default {
   },
   cashCount: {
     title: '시재 점검',
-    note: '시재 점검은 선택 사항이고, 정산에는 반영되지 않아요.',
+    note: '선택 사항이며 정산에는 반영되지 않아요.',
     emptyTitle: '점검할 현금이 없어요',
     emptyMessage: '이 부스에는 판매 내역과 점검 기록이 없어요.',
     cashFloat: '준비한 잔돈',
@@ -92,6 +92,5 @@ export default {
     modes: { total: '총액', denominations: '권종별' },
     totalField: '돈통에 있는 현금',
     totalHint: '준비한 잔돈까지 모두 세어 주세요.',
-    kinds: { notes: '지폐', coins: '동전' },
   },
 };
