@@ -3,6 +3,11 @@ async function chooseFromBoothMenu(app, optionLabel) {
   await app.pressButton(optionLabel);
 }
 
+async function captureList(app, name) {
+  await app.getButton(app.t('booths.create')).waitFor();
+  await app.captureScreen(name);
+}
+
 function openBoothMenu(app) {
   return app.pressButton(app.t('boothMenu.open', { name: '' }).trim());
 }
@@ -22,7 +27,7 @@ module.exports = [
     name: 'booths-new',
     query: { scenario: 'empty' },
     async run(app) {
-      await app.captureScreen('empty');
+      await captureList(app, 'empty');
       await app.pressButton(app.t('booths.create'));
       await app.captureScreen('form');
 
@@ -89,7 +94,7 @@ module.exports = [
     name: 'booths-paid',
     query: { scenario: 'twoBooths', plan: 'paid' },
     async run(app) {
-      await app.captureScreen('list');
+      await captureList(app, 'list');
       await chooseFromBoothMenu(app, app.t('boothCopy.title'));
       await app.captureScreen('copy');
     },
@@ -97,13 +102,13 @@ module.exports = [
   {
     name: 'booths-lapsed',
     query: { scenario: 'twoBooths' },
-    run: (app) => app.captureScreen('list'),
+    run: (app) => captureList(app, 'list'),
   },
   {
     name: 'booths-extreme',
     query: { scenario: 'extreme' },
     async run(app) {
-      await app.captureScreen('list');
+      await captureList(app, 'list');
       await chooseFromBoothMenu(app, app.t('common.delete'));
       await app.captureScreen('delete');
       await app.pressButton(app.t('common.cancel'));
