@@ -226,6 +226,14 @@ describe('members', () => {
     expect(screen.getByText('Their 2 items become shared when you save.')).toBeOnTheScreen();
   });
 
+  test('removing a member without items warns that the settlement changes', async () => {
+    await openStoredBooth({ members: MEMBERS });
+
+    await pressButton('Remove Jun');
+
+    expect(screen.getByText('They leave the settlement when you save.')).toBeOnTheScreen();
+  });
+
   test('a confirmed removal leaves the other members as they were', async () => {
     const { database, booths } = await openStoredBooth({ members: MEMBERS });
     const [mina, , sora] = booths[0].members;

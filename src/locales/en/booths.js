@@ -87,7 +87,7 @@ export default {
     nameRequired: 'Enter a name, or remove this member.',
     duplicateName: 'Another member already has this name.',
     removeTitle: 'Remove {{name}}?',
-    removeMessage: 'They own no items, so nothing else changes.',
+    removeMessage: 'They leave the settlement when you save.',
     removeOwnerMessage_one: 'Their item becomes shared when you save.',
     removeOwnerMessage_other: 'Their {{count, integer}} items become shared when you save.',
     remove: 'Remove',

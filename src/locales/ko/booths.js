@@ -83,7 +83,7 @@ export default {
     nameRequired: '이름을 입력하거나 이 멤버를 삭제해 주세요.',
     duplicateName: '같은 이름의 멤버가 이미 있어요.',
     removeTitle: '{{name}} 님을 멤버에서 뺄까요?',
-    removeMessage: '이 멤버의 굿즈가 없어서 다른 내용은 그대로예요.',
+    removeMessage: '저장하면 정산에서도 빠져요.',
     removeOwnerMessage: '저장하면 이 멤버의 굿즈 {{count, integer}}종이 공동 굿즈가 돼요.',
     remove: '빼기',
     blockedTitle: '이 멤버는 뺄 수 없어요',
