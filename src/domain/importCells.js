@@ -5,9 +5,11 @@ import { parseWholeNumber } from './wholeNumber';
 
 // Spreadsheets show 15 significant digits, so =3000*1.1 reads as 3300 and is stored as 3300.0000000000005.
 const SPREADSHEET_PRECISION = 15;
+// Sellers often list prices in thousands or ten thousands of won, so a lower price other than 0 is an abbreviation.
+const MIN_PLAUSIBLE_PRICE = 100;
 const BLANK_PLACEHOLDER = /^[-–—=_`]+$/;
 const FORMULA_ERROR = /^#(N\/A|NAME\?|[A-Z/0]+!)$/;
-const FREE_PRICE = /^(free|무료 ?(배포|나눔)?)$/i;
+const FREE_PRICE = /^(free|무료 ?(배포|나눔)?|무배)$/i;
 // Three zeros are left alone, because the point of 3.000 could separate thousands.
 const ZERO_DECIMALS = /\.00?(?=\D*$)/;
 const COUNT_UNIT = /(\d) ?(개|장|권|부|매|세트|pcs|ea|sets?)$/i;
@@ -35,6 +37,7 @@ export function parseProductCells(cells, columns) {
   if (price.value === null) return { errorCode: 'price_missing' };
   if (price.errorCode) return { errorCode: `price_${price.errorCode}`, cellText: priceText };
   if (stock.errorCode) return { errorCode: `stock_${stock.errorCode}`, cellText: stockText };
+  if (isAbbreviatedPrice(price.value)) return { errorCode: 'price_abbreviated', cellText: priceText };
   if (countCodePoints(category) > MAX_CATEGORY_LENGTH) return { errorCode: 'category_too_long' };
 
   return {
@@ -64,6 +67,10 @@ export function hasSplitNumber(cells, columns) {
 function parsePrice(text) {
   if (COUNT_UNIT.test(text) || text.endsWith('%')) return { errorCode: 'not_whole_number' };
   return parseWholeNumber(text.replace(FREE_PRICE, '0').replace(ZERO_DECIMALS, ''), MAX_PRICE);
+}
+
+function isAbbreviatedPrice(price) {
+  return price > 0 && price < MIN_PLAUSIBLE_PRICE;
 }
 
 function parseStock(text) {

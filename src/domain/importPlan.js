@@ -3,6 +3,7 @@ import { AppError } from '../utils/AppError';
 import { groupBy } from '../utils/collections';
 import { countCodePoints } from '../utils/text';
 import { parseProductRows } from './productImport';
+import { listCategories } from './productSearch';
 
 /** An owner choice is a member id or one of these. */
 export const SHARED_OWNER = 'shared';
@@ -27,11 +28,13 @@ export function parseSheets(sheets) {
  * rowNumber to whether it is added, and `ownerChoices` maps the `ownerKey` of an unknown owner to an owner choice.
  *
  * Each of `rows` has `duplicateKind` ('existing', 'repeated' or null), `isSelected` and `ownerChoice`.
+ * Its `category` takes the first spelling used in the booth or the sheet.
  * `blocker` is 'product_limit', 'owner_undecided', or null when `selectedRows` can be saved.
  */
 export function planImport({ products, members, existingProducts, selectionOverrides, ownerChoices }) {
   const duplicateKinds = new Map(existingProducts.map((product) => [toNameKey(product.name), 'existing']));
   const membersByKey = groupBy(members, (member) => toNameKey(member.name));
+  const categoriesByKey = groupBy(listCategories([...existingProducts, ...products]), toNameKey);
 
   const rows = products.map((product) => {
     const nameKey = toNameKey(product.name);
@@ -42,6 +45,7 @@ export function planImport({ products, members, existingProducts, selectionOverr
     const matchedOwner = matchOwner(ownerKey, membersByKey);
     return {
       ...product,
+      category: product.category && categoriesByKey.get(toNameKey(product.category))[0],
       duplicateKind,
       isSelected: selectionOverrides.get(product.rowNumber) ?? !duplicateKind,
       ownerKey,

@@ -49,6 +49,20 @@ describe('duplicate names', () => {
   });
 });
 
+describe('categories', () => {
+  test('uses the spelling that the booth already has', () => {
+    const { rows } = buildPlan([{ category: 'paper' }], { existingProducts: [{ name: 'Zine', category: 'Paper' }] });
+
+    expect(rows).toMatchObject([{ category: 'Paper' }]);
+  });
+
+  test('uses the first spelling of a new category', () => {
+    const { rows } = buildPlan([{ category: '아크릴 키링' }, { category: '아크릴키링' }]);
+
+    expect(rows).toMatchObject([{ category: '아크릴 키링' }, { category: '아크릴 키링' }]);
+  });
+});
+
 describe('owners', () => {
   test.each(['Mina', 'MINA', 'Ｍｉｎａ'])('matches %s to the member', (ownerName) => {
     expect(buildPlan([{ ownerName }]).rows).toMatchObject([{ ownerChoice: 'mina' }]);

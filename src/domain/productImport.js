@@ -7,7 +7,7 @@ import {
   toLabelKey,
 } from './importColumns';
 
-const TOTAL_LABEL = /^((sub|grand)?totals?|sum|합계|총계|소계|총합|총합계|총액|계)$/;
+const TOTAL_LABEL = /^((sub|grand)?totals?|sum|계|총(합|액|금액|매출|수량)|.*(합계|소계|총계)(금액)?)$/;
 
 /**
  * Reads products from `rows`, which are arrays of strings, numbers and nulls. `rows[0]` is row number 1.

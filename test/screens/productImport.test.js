@@ -151,6 +151,12 @@ describe('the preview', () => {
     expect(await listProductNames(database)).toEqual(['Zine', 'zine']);
   });
 
+  test('shows a row without an owner as shared', async () => {
+    await previewPastedText('Pin\t500\t40');
+
+    expect(screen.getByText('Stock 40 · Shared')).toBeVisible();
+  });
+
   test('cannot add while an owner is unknown', async () => {
     await previewPastedText('Pin\t500\t\tMinah');
 

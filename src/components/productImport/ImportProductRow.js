@@ -13,11 +13,16 @@ import { sharedStyles } from '../sharedStyles';
 export default function ImportProductRow({ row, members, onPress }) {
   const { t } = useTranslation();
   const { rowNumber, name, price, initialStock, category, ownerChoice, duplicateKind, isSelected } = row;
-  const ownerName = members.find((member) => member.id === ownerChoice)?.name ?? row.ownerName;
   const color = isSelected ? palette.text : palette.muted;
+
+  function describeOwner() {
+    if (ownerChoice === SHARED_OWNER) return members.length > 0 ? t('common.shared') : null;
+    return members.find((member) => member.id === ownerChoice)?.name ?? row.ownerName;
+  }
+
   const details = [
     initialStock !== null && t('productImport.stock', { initialStock }),
-    ownerChoice !== SHARED_OWNER && ownerName,
+    describeOwner(),
     category,
   ].filter(Boolean);
 

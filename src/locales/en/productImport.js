@@ -59,6 +59,7 @@ export default {
       name_too_long: 'The name is longer than {{maxNameLength, integer}} characters.',
       price_missing: 'The price is empty.',
       price_not_whole_number: 'The price “{{cellText}}” must be in whole won, such as 3,000.',
+      price_abbreviated: 'The price “{{cellText}}” looks shortened. Write it in full, such as 3,000, or use Add item.',
       price_too_large: 'The price is over {{maxPrice, won}}.',
       stock_not_whole_number: 'The stock “{{cellText}}” must be a count, such as 50, or empty.',
       stock_too_large: 'The stock is over {{maxStock, integer}}.',

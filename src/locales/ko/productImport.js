@@ -20,7 +20,7 @@ export default {
       preview: '추가하기 전에 미리 확인할 수 있어요.',
     },
 
-    preview: '미리 보기',
+    preview: '미리보기',
     changeSource: '바꾸기',
     sheets: '시트',
     selectedCount: '추가할 굿즈 {{count, integer}}종',
@@ -56,6 +56,7 @@ export default {
       name_too_long: '이름이 {{maxNameLength, integer}}자를 넘어요.',
       price_missing: '가격이 비어 있어요.',
       price_not_whole_number: '가격은 ‘{{cellText}}’ 대신 3,000처럼 원 단위로 적어 주세요.',
+      price_abbreviated: '줄여 쓴 가격 같아요. ‘{{cellText}}’ 대신 3,000처럼 적거나 굿즈를 직접 추가해 주세요.',
       price_too_large: '가격은 {{maxPrice, won}}까지 가능해요.',
       stock_not_whole_number: '재고는 ‘{{cellText}}’ 대신 50처럼 개수로 적거나 비워 주세요.',
       stock_too_large: '재고는 {{maxStock, integer}}개까지 가능해요.',
