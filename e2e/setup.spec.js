@@ -104,6 +104,24 @@ test.describe('on a touch screen', () => {
   });
 });
 
+test('opens the editor with Enter on a tile', async ({ app, page }) => {
+  await openSetup(app, 'demo');
+
+  await app.getButton('Cat sticker').press('Enter');
+
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Cat sticker');
+});
+
+test('moves an item with the keyboard', async ({ app }) => {
+  await addStickerAndStand(app);
+  await app.pressButton(/or move by taps/);
+
+  await app.getButton('Acrylic stand').press('Enter');
+  await app.getButton('Sticker').press('Space');
+
+  await expectTileNames(app, ['Acrylic stand', 'Sticker']);
+});
+
 test('focuses the empty name after "Save and add another"', async ({ app, page }) => {
   await openSetup(app, 'blank');
   await startNewItem(app, 'Sticker', '3000');

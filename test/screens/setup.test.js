@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillField, getButton, openTab, pressButton } from '../support/interactions';
+import { fillField, flushUpdates, getButton, openTab, pressButton } from '../support/interactions';
 import { renderApp, renderBoothHub, TABLET_VIEWPORT } from '../support/renderApp';
 import { dropTile, listTileNames, performTileAction } from '../support/setupGrid';
 
@@ -38,6 +38,15 @@ describe('grid', () => {
     await renderSetup();
 
     await performTileAction('Keyring', 'activate');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Keyring');
+  });
+
+  test('opens the editor when a key presses a tile', async () => {
+    await renderSetup();
+
+    fireEvent(getButton('Keyring'), 'click', { nativeEvent: {} });
+    await flushUpdates();
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Keyring');
   });

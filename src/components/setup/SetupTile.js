@@ -28,7 +28,12 @@ export default function SetupTile({ product, layout, isSelected, canMoveEarlier,
     if (actionName === 'moveLater') onMoveBy(1);
   }
 
-  // Only Sortable.Touchable recognizes a tap alongside the drag gesture. Pressable adds the role and press feedback.
+  // Only Sortable.Touchable recognizes a tap alongside the drag gesture, but on Android it misses the Enter key.
+  // Pressable receives that as a press without coordinates.
+  function handlePress(event) {
+    if (event?.nativeEvent.pageX === undefined) onPress();
+  }
+
   return (
     <Sortable.Touchable onTap={onPress}>
       <Pressable
@@ -36,6 +41,7 @@ export default function SetupTile({ product, layout, isSelected, canMoveEarlier,
         aria-label={[describeProductTile(t, product), isSelected && t('setup.selected')].filter(Boolean).join(', ')}
         accessibilityActions={accessibilityActions}
         onAccessibilityAction={handleAccessibilityAction}
+        onPress={handlePress}
         style={({ pressed }) => pressed && styles.pressed}
       >
         <Animated.View style={dragStyle}>
