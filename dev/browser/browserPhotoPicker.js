@@ -4,6 +4,7 @@ import { browserFiles } from './browserFiles';
 export const browserPhotoPicker = {
   isCameraSupported: true,
   requestCameraPermission: async () => true,
+  getPendingPhoto: async () => null,
 
   async pickPhoto(_source, { maxDimension, jpegQuality }) {
     const file = await browserFiles.pickFile();

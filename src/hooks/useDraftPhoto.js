@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -9,20 +9,23 @@ import { useOpenOverlay } from '../context/OverlayContext';
 import { useServices } from '../context/ServicesContext';
 import { useToastActions } from '../context/ToastContext';
 import { useAsyncAction } from './useAsyncAction';
+import { useFormSnapshot } from './useFormRecovery';
 import { usePhotoCleanup } from './usePhotoCleanup';
 
 /**
- * Manages the form field `name`, whose value is a photo name or null. `pickerOptions` go to `photoPicker.pickPhoto`.
+ * Manages the field `name` of `form`, whose value is a photo name or null. `pickerOptions` go to `photoPicker`.
  * A picked photo is stored at once so that it can be shown, and its file is deleted again unless the form saves it.
  * Returns `{ photoName, isPicking, openPhotoMenu }`.
  */
-export function useDraftPhoto({ control, name, menuTitle, pickerOptions }) {
+export function useDraftPhoto({ form, name, menuTitle, pickerOptions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { recoveredValues } = useRoute().params;
+  const runWithSnapshot = useFormSnapshot(form);
   const { createId, links, photoPicker, photoStore } = useServices();
   const openOverlay = useOpenOverlay();
   const { showToast } = useToastActions();
-  const { value: photoName, onChange: setPhotoName } = useController({ control, name }).field;
+  const { value: photoName, onChange: setPhotoName } = useController({ control: form.control, name }).field;
   const [initialPhotoName] = useState(photoName);
 
   useCleanupOnRelease(photoName);
@@ -39,29 +42,39 @@ export function useDraftPhoto({ control, name, menuTitle, pickerOptions }) {
     if (opensSettings) await links.openSystemSettings();
   }
 
-  async function storePickedPhoto(source) {
-    const bytes = await photoPicker.pickPhoto(source, pickerOptions);
-    // Nothing would delete a file written after the form has closed.
-    if (!bytes || !navigation.isFocused()) return;
-    const pickedPhotoName = `${createId()}.jpg`;
-    await photoStore.writePhoto(pickedPhotoName, bytes);
-    setPhotoName(pickedPhotoName);
+  async function pickPhoto(source) {
+    const isPermitted = source === 'library' || (await photoPicker.requestCameraPermission());
+    if (isPermitted) return runWithSnapshot(() => photoPicker.pickPhoto(source, pickerOptions));
+    await explainCameraPermission();
+    return null;
   }
 
-  const [pickPhoto, isPicking] = useAsyncAction(async (source) => {
+  const [storePhoto, isPicking] = useAsyncAction(async (getBytes) => {
     try {
-      const isPermitted = source === 'library' || (await photoPicker.requestCameraPermission());
-      if (isPermitted) await storePickedPhoto(source);
-      else await explainCameraPermission();
+      const bytes = await getBytes();
+      // Nothing would delete a file written after the form has closed.
+      if (!bytes || !navigation.isFocused()) return;
+      const pickedPhotoName = `${createId()}.jpg`;
+      await photoStore.writePhoto(pickedPhotoName, bytes);
+      setPhotoName(pickedPhotoName);
     } catch {
       showToast({ tone: 'error', title: t('photo.failedTitle'), message: t('photo.failedMessage') });
     }
   });
 
+  const recoverForm = useEffectEvent(() => {
+    form.reset(recoveredValues, { keepDefaultValues: true, keepFieldsRef: true });
+    storePhoto(() => photoPicker.getPendingPhoto(pickerOptions));
+  });
+
+  useEffect(() => {
+    if (recoveredValues) recoverForm();
+  }, [recoveredValues]);
+
   async function openPhotoMenu() {
     const choice = await openOverlay(PhotoMenuSheet, { title: menuTitle, hasPhoto: photoName !== null });
     if (choice === 'remove') setPhotoName(null);
-    else if (choice) await pickPhoto(choice);
+    else if (choice) await storePhoto(() => pickPhoto(choice));
   }
 
   return { photoName, isPicking, openPhotoMenu };

@@ -10,6 +10,7 @@ import QueryContent from '../components/QueryContent';
 import { sharedStyles } from '../components/sharedStyles';
 import { getBoothOverview } from '../db/boothSummaries';
 import { useDatabaseQuery } from '../hooks/useDatabaseQuery';
+import { useFormRecovery } from '../hooks/useFormRecovery';
 import { useStoredSetting } from '../hooks/useStoredSetting';
 import { useToday } from '../hooks/useToday';
 
@@ -18,6 +19,7 @@ export default function BoothListScreen({ navigation }) {
   const today = useToday();
   const overviewQuery = useDatabaseQuery(getBoothOverview, { archived: false, day: today });
   const [lastBoothId, setLastBoothId] = useStoredSetting('lastBoothId');
+  useFormRecovery();
 
   function openBooth(booth) {
     // The opened booth moves to the top, so the second tap of a double tap reaches another card.

@@ -1,6 +1,11 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 import { Platform } from 'react-native';
 
 import { encodeOpaqueJpeg } from './jpegEncoder';
@@ -19,22 +24,30 @@ export const photoPicker = {
 
   /**
    * Opens `source`, 'library' or 'camera', and resolves with JPEG bytes, or with null when the user cancels.
-   * The longer side is at most `maxDimension` pixels, and `jpegQuality` is 0–100.
+   * `options` has `maxDimension` for the longer side in pixels, `jpegQuality` of 0–100 and `isCroppedToSquare`.
    */
-  async pickPhoto(source, { maxDimension, jpegQuality, isCroppedToSquare }) {
+  async pickPhoto(source, options) {
     const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
     const { canceled, assets } = await launchPicker({
       mediaTypes: ['images'],
-      allowsEditing: isCroppedToSquare,
+      allowsEditing: options.isCroppedToSquare,
       aspect: [1, 1],
     });
-    if (canceled) return null;
+    return canceled ? null : convertToJpeg(assets[0].uri, options);
+  },
 
-    const resizedUri = await consumeCacheFile(assets[0].uri, (file) => saveResizedPng(file.uri, maxDimension));
-    const pngBytes = await consumeCacheFile(resizedUri, (file) => file.bytes());
-    return encodeOpaqueJpeg(pngBytes, jpegQuality);
+  /** Resolves with the result of a `pickPhoto` during which Android destroyed the activity, or with null. */
+  async getPendingPhoto(options) {
+    const result = await getPendingResultAsync();
+    return result?.assets ? convertToJpeg(result.assets[0].uri, options) : null;
   },
 };
+
+async function convertToJpeg(uri, { maxDimension, jpegQuality }) {
+  const resizedUri = await consumeCacheFile(uri, (file) => saveResizedPng(file.uri, maxDimension));
+  const pngBytes = await consumeCacheFile(resizedUri, (file) => file.bytes());
+  return encodeOpaqueJpeg(pngBytes, jpegQuality);
+}
 
 async function consumeCacheFile(uri, readFile) {
   const file = new File(uri);

@@ -1,7 +1,8 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { getPendingResultAsync, launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 
+import { encodeOpaqueJpeg } from './jpegEncoder';
 import { photoPicker } from './photoPicker';
 
 jest.mock('expo-file-system', () => ({ File: jest.fn() }));
@@ -9,7 +10,11 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { PNG: 'png' },
 }));
-jest.mock('expo-image-picker', () => ({ launchCameraAsync: jest.fn(), launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
 jest.mock('./jpegEncoder');
 
 const OPTIONS = { maxDimension: 480, jpegQuality: 80, isCroppedToSquare: false };
@@ -47,6 +52,20 @@ test('does not enlarge a small image', async () => {
   await photoPicker.pickPhoto('library', OPTIONS);
 
   expect(context.resize).not.toHaveBeenCalled();
+});
+
+test('converts the photo that was pending when Android destroyed the activity', async () => {
+  mockPickedImage({ width: 200, height: 200 });
+  getPendingResultAsync.mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///cache/pending.jpg' }] });
+  encodeOpaqueJpeg.mockReturnValue(new Uint8Array([0xff, 0xd8]));
+
+  expect(await photoPicker.getPendingPhoto(OPTIONS)).toEqual(new Uint8Array([0xff, 0xd8]));
+});
+
+test('resolves with null when no photo is pending', async () => {
+  getPendingResultAsync.mockResolvedValue(null);
+
+  expect(await photoPicker.getPendingPhoto(OPTIONS)).toBeNull();
 });
 
 test('deletes both cache files', async () => {

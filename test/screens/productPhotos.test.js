@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { fillField, flushUpdates, getButton, pressButton } from '../support/interactions';
-import { renderBoothHub } from '../support/renderApp';
+import { renderBoothHub, restartApp } from '../support/renderApp';
 import { listRows } from '../support/testDatabase';
 
 const PHOTO_BYTES = new Uint8Array([0xff, 0xd8, 1]);
@@ -72,6 +72,15 @@ describe('picking', () => {
     expect(await listRows(database, 'products')).toMatchObject([{ photoName: 'stored.jpg' }]);
   });
 
+  test('does not reopen the editor on a restart after the picker has closed', async () => {
+    const { services } = await renderStickerEditor([PLAIN_STICKER]);
+    await pickLibraryPhoto(services);
+
+    await restartApp(services);
+
+    expect(screen.queryByText('Edit item')).toBeNull();
+  });
+
   test('reports a photo that cannot be written', async () => {
     const { services } = await renderStickerEditor([PLAIN_STICKER]);
     services.photoStore.writePhoto.mockRejectedValueOnce(new Error('No space left on device'));
@@ -80,6 +89,56 @@ describe('picking', () => {
 
     expect(screen.getByText('Could not add the photo')).toBeVisible();
     expect(getButton('Add photo')).toBeEnabled();
+  });
+});
+
+describe('a restart while the picker is open', () => {
+  async function restartWhilePicking(pendingBytes) {
+    const app = await renderStickerEditor([PLAIN_STICKER]);
+    await fillField('Name', 'Big sticker');
+    await pickLibraryPhoto(app.services, new Promise(() => {}));
+    app.services.photoPicker.getPendingPhoto.mockResolvedValueOnce(pendingBytes);
+    await restartApp(app.services);
+    return app;
+  }
+
+  test('keeps the picked photo', async () => {
+    const { services, database } = await restartWhilePicking(PHOTO_BYTES);
+
+    await pressButton('Save');
+
+    const [{ photoName }] = await listRows(database, 'products');
+    expect(await services.photoStore.readPhoto(photoName)).toEqual(PHOTO_BYTES);
+  });
+
+  test('keeps the typed input', async () => {
+    await restartWhilePicking(null);
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Big sticker');
+  });
+
+  test('still asks before discarding the input', async () => {
+    await restartWhilePicking(null);
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  test('returns to Setup after Save', async () => {
+    await restartWhilePicking(null);
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('tab', { name: 'Setup' })).toBeSelected();
+  });
+
+  test('reopens the editor only once', async () => {
+    const { services } = await restartWhilePicking(null);
+
+    await restartApp(services);
+
+    expect(screen.queryByText('Edit item')).toBeNull();
   });
 });
 

@@ -24,6 +24,7 @@ export function createTestServices(overrides = {}) {
       isCameraSupported: true,
       requestCameraPermission: jest.fn().mockResolvedValue(true),
       pickPhoto: jest.fn().mockResolvedValue(null),
+      getPendingPhoto: jest.fn().mockResolvedValue(null),
     },
     photoStore: createTestPhotoStore(),
     plan: createFakePlanService(),

@@ -26,7 +26,7 @@ export default function ProductEditorForm({ booth, products, usage, product, def
   const scrollRef = useRef(null);
   const form = useForm({ defaultValues });
   const photo = useDraftPhoto({
-    control: form.control,
+    form,
     name: 'photoName',
     menuTitle: t('productEditor.photo'),
     pickerOptions: PHOTO_PICKER_OPTIONS,

@@ -29,11 +29,10 @@ export default function TransferDetailsForm({ booth }) {
   const navigation = useNavigation();
   const writeDatabase = useDatabaseWrite();
   const { bankName, accountNumber, accountHolder, transferQrPhotoName } = booth;
-  const { control, formState, handleSubmit, setFocus } = useForm({
-    defaultValues: { bankName, accountNumber, accountHolder, transferQrPhotoName },
-  });
+  const form = useForm({ defaultValues: { bankName, accountNumber, accountHolder, transferQrPhotoName } });
+  const { control, formState, handleSubmit, setFocus } = form;
   const photo = useDraftPhoto({
-    control,
+    form,
     name: 'transferQrPhotoName',
     menuTitle: t('transferDetails.qrImage'),
     pickerOptions: QR_PICKER_OPTIONS,
