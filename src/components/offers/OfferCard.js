@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { palette, radii, space } from '../../constants/theme';
+import { palette, space } from '../../constants/theme';
 import { findOfferProblem } from '../../domain/offerSavings';
 import { listOfferTerms } from '../../utils/offerText';
 import AppIcon from '../AppIcon';
@@ -42,7 +42,7 @@ export default function OfferCard({ offer, products, onPress }) {
             <OfferProductSummary products={products} />
           </>
         )}
-        {problem && <NoticeBanner message={t(`offers.problems.${problem}`)} style={styles.problem} />}
+        {problem && <NoticeBanner message={t(`offers.problems.${problem}`)} />}
       </SurfaceCard>
     </PressableArea>
   );
@@ -51,5 +51,4 @@ export default function OfferCard({ offer, products, onPress }) {
 const styles = StyleSheet.create({
   card: { gap: space.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  problem: { borderRadius: radii.field },
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { palette, radii, space } from '../../constants/theme';
+import { palette, space } from '../../constants/theme';
 import AppIcon from '../AppIcon';
 import AppText from '../AppText';
 import NoticeBanner from '../NoticeBanner';
@@ -11,7 +11,7 @@ import { sharedStyles } from '../sharedStyles';
 export default function SavingsNote({ minSaving, maxSaving }) {
   const { t } = useTranslation();
 
-  if (maxSaving === 0) return <NoticeBanner message={t('offers.problems.no_saving')} style={styles.warning} />;
+  if (maxSaving === 0) return <NoticeBanner message={t('offers.problems.no_saving')} />;
   return (
     <View style={styles.note}>
       <AppIcon name="pricetag" size={15} color={palette.success} />
@@ -24,5 +24,4 @@ export default function SavingsNote({ minSaving, maxSaving }) {
 
 const styles = StyleSheet.create({
   note: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  warning: { borderRadius: radii.field },
 });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_PRODUCT_COUNT } from '../../constants/limits';
-import { radii, space } from '../../constants/theme';
+import { space } from '../../constants/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useImportPlan } from '../../hooks/useImportPlan';
 import ActionButton from '../ActionButton';
@@ -88,5 +88,5 @@ export default function ImportPreviewStep({
 }
 
 const styles = StyleSheet.create({
-  blocker: { marginBottom: space.sm, borderRadius: radii.field },
+  blocker: { marginBottom: space.sm },
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { radii, space } from '../../constants/theme';
+import { space } from '../../constants/theme';
 import { describeError } from '../../utils/AppError';
 import ActionButton from '../ActionButton';
 import NoticeBanner from '../NoticeBanner';
@@ -69,6 +69,6 @@ export default function ImportSourceStep({ booth, source }) {
 }
 
 const styles = StyleSheet.create({
-  error: { marginBottom: space.sm, borderRadius: radii.field },
+  error: { marginBottom: space.sm },
   pasteInput: { height: 160 },
 });

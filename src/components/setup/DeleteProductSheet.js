@@ -11,7 +11,7 @@ export default function DeleteProductSheet({ product, usage, onClose }) {
 
   return (
     <ConfirmSheet
-      icon="trash-outline"
+      icon="trash"
       tone="error"
       title={t('productDelete.title', { name: product.name })}
       message={t(hasSales ? 'productDelete.withSales' : 'productDelete.withoutSales')}

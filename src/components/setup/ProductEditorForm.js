@@ -54,7 +54,6 @@ export default function ProductEditorForm({ booth, products, usage, product, def
       color={palette.error}
       label={t('productEditor.delete')}
       onPress={() => runAction(actions.confirmAndDelete)}
-      style={styles.deleteButton}
     />
   );
   const footer = (
@@ -100,7 +99,6 @@ export default function ProductEditorForm({ booth, products, usage, product, def
 }
 
 const styles = StyleSheet.create({
-  deleteButton: { marginRight: -space.sm },
   footer: { flexDirection: 'row', gap: space.sm },
   secondaryButton: { flexShrink: 1, minWidth: '36%', paddingHorizontal: space.lg },
   saveButton: { flexGrow: 1, minWidth: '38%' },
