@@ -13,6 +13,11 @@ async function waitForCartSaves(app) {
   await app.getButton('Peach sticker').waitFor();
 }
 
+async function clickAtPointer(page) {
+  await page.mouse.down();
+  await page.mouse.up();
+}
+
 test.beforeEach(async ({ app }) => {
   await app.launch({ scenario: 'demo' });
   await app.openBooth();
@@ -43,6 +48,24 @@ test('a double tap on Confirm saves one sale and stays on POS', async ({ app, pa
 
   await expect(app.getButton('Cat sticker')).toHaveAccessibleName('Cat sticker, ₩3,000, 44 left');
   await expect(page.getByRole('tab', { name: 'POS', selected: true })).toBeVisible();
+});
+
+test.describe('with reduced motion, where sheets appear without sliding', () => {
+  test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+  test("a double tap on the cart list's Checkout does not confirm the sale", async ({ app, page }) => {
+    await app.pressButton('2 items');
+    await app.getButton('Checkout').hover();
+    await page.clock.pauseAt(Date.now() + 60_000);
+
+    await clickAtPointer(page);
+    await page.clock.runFor(250);
+    await clickAtPointer(page);
+    await page.clock.resume();
+
+    await app.pressButton('50,000');
+    await expect(app.getText('₩32,000')).toBeVisible();
+  });
 });
 
 test('the whole checkout fits a 320 × 568 screen', async ({ app, page }) => {

@@ -33,4 +33,5 @@ export const OFFLINE_PLAN_DAYS = 7;
 export const OFFLINE_PLAN_WARNING_DAYS = 2;
 
 export const LOW_STOCK_THRESHOLD = 5;
+export const DOUBLE_TAP_TIMEOUT_MS = 300;
 export const TOAST_TIMEOUT_MS = 5_000;

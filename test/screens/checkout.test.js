@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { flushUpdates, getButton, pressButton } from '../support/interactions';
+import { advanceTime, flushUpdates, getButton, pressButton } from '../support/interactions';
 import { renderBoothHub } from '../support/renderApp';
-import { ACRYLIC_STAND, getCartBar, pressButtons, sellProducts, STICKER } from '../support/selling';
+import { ACRYLIC_STAND, applyDiscount, getCartBar, pressButtons, sellProducts, STICKER } from '../support/selling';
 import { listRows } from '../support/testDatabase';
 
 const BOOTH = { products: [ACRYLIC_STAND, STICKER] };
@@ -93,23 +93,38 @@ describe('bank transfer', () => {
 describe('discount', () => {
   test('takes an amount off, and Exact follows the new total', async () => {
     const { database } = await renderBoothHub(BOOTH);
+    await pressButtons(['Acrylic stand', 'Checkout']);
 
-    await pressButtons(['Acrylic stand', 'Checkout', 'Discount', '2,000', 'Apply', 'Confirm']);
+    await applyDiscount('2,000');
+    await pressButton('Confirm');
 
     expect(await listRows(database, 'sales')).toMatchObject([{ total: 10_000, received: 10_000 }]);
   });
 
   test('goes down to free', async () => {
     const { database } = await renderBoothHub(BOOTH);
+    await pressButtons(['Sticker', 'Checkout']);
 
-    await pressButtons(['Sticker', 'Checkout', 'Discount', 'Free', 'Apply', 'Confirm']);
+    await applyDiscount('Free');
+    await pressButton('Confirm');
 
     expect(await listRows(database, 'sale_lines')).toMatchObject([{ unitPrice: 3_000, discount: 3_000 }]);
   });
 
+  test('a double tap on Apply does not confirm the sale', async () => {
+    const { database } = await renderBoothHub(BOOTH);
+    await pressButtons(['Sticker', 'Checkout', 'Discount', '500', 'Apply']);
+
+    await advanceTime(299);
+    await pressButton('Confirm');
+
+    expect(await listRows(database, 'sales')).toEqual([]);
+  });
+
   test('can be removed', async () => {
     await renderBoothHub(BOOTH);
-    await pressButtons(['Sticker', 'Checkout', 'Discount', '500', 'Apply']);
+    await pressButtons(['Sticker', 'Checkout']);
+    await applyDiscount('500');
 
     await pressButtons(['Discount', 'Remove']);
 
@@ -118,7 +133,9 @@ describe('discount', () => {
 
   test('does not carry over to the next sale', async () => {
     await renderBoothHub(BOOTH);
-    await pressButtons(['Sticker', 'Checkout', 'Discount', '500', 'Apply', 'Confirm']);
+    await pressButtons(['Sticker', 'Checkout']);
+    await applyDiscount('500');
+    await pressButton('Confirm');
 
     await pressButton('Sticker');
 

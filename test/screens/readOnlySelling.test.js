@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { returnToForeground } from '../support/appState';
 import { getButton, pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { pressButtons, STICKER } from '../support/selling';
+import { applyDiscount, pressButtons, STICKER } from '../support/selling';
 import { listRows } from '../support/testDatabase';
 
 // On the free plan, "Winter" is the writable booth because it has the latest sale.
@@ -37,7 +37,8 @@ test('a read-only booth shows its tiles and sells nothing', async () => {
 test('a checkout that was open when the plan lapsed finishes', async () => {
   const { database } = await lapsePlanDuringCheckout();
 
-  await pressButtons(['Discount', '500', 'Apply', 'Confirm']);
+  await applyDiscount('500');
+  await pressButton('Confirm');
 
   expect(screen.getByText('Selling is off')).toBeOnTheScreen();
   expect((await listRows(database, 'sales')).at(-1)).toMatchObject({ total: 2_500, status: 'completed' });

@@ -1,3 +1,4 @@
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../src/constants/limits';
 import { durations } from '../../src/constants/theme';
 import { advanceTime, getButton, pressButton, pressElement } from './interactions';
 
@@ -19,6 +20,12 @@ export function openCartSheet() {
 
 export function waitForSheetExit() {
   return advanceTime(durations.exitMs);
+}
+
+/** Applies the discount of the key `keyName` in an open checkout, and waits until Confirm is enabled again. */
+export async function applyDiscount(keyName) {
+  await pressButtons(['Discount', keyName, 'Apply']);
+  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
 }
 
 /** Sells one unit per entry of `productNames` for exact cash. */

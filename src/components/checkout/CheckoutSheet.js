@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../constants/limits';
 import { PAYMENT_METHODS } from '../../constants/paymentMethods';
 import { useOpenOverlay } from '../../context/OverlayContext';
 import { summarizeCart } from '../../domain/cart';
@@ -45,14 +46,16 @@ export default function CheckoutSheet({
     if (await onConfirm({ saleId: cart.id, lines: summary.lines, method, received })) onClose();
   });
 
-  async function editDiscount() {
+  const [editDiscount, isEditingDiscount] = useAsyncAction(async () => {
     const manualDiscount = await openOverlay(DiscountSheet, {
       initialDiscount: summary.manualDiscount,
       maxDiscount: summary.total + summary.manualDiscount,
     });
     if (manualDiscount === undefined) return;
     cartStore.updateState((currentCart) => ({ ...currentCart, manualDiscount }));
-  }
+    // Confirm is under the discount sheet's buttons, so it stays disabled for a second tap on them.
+    await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_TIMEOUT_MS));
+  });
 
   async function holdCart() {
     if (await onHold()) onClose();
@@ -70,7 +73,12 @@ export default function CheckoutSheet({
       header={<CheckoutHeader summary={summary} layout={layout} disabled={isSaving} onEditDiscount={editDiscount} />}
       contentStyle={{ gap: layout.sectionGap }}
       footer={
-        <ActionButton label={t('checkout.confirm')} disabled={!canConfirm} isBusy={isSaving} onPress={confirmSale} />
+        <ActionButton
+          label={t('checkout.confirm')}
+          disabled={!canConfirm || isEditingDiscount}
+          isBusy={isSaving}
+          onPress={confirmSale}
+        />
       }
     >
       <SegmentedControl

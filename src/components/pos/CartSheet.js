@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../constants/limits';
 import { durations } from '../../constants/theme';
 import { useCartSummary } from '../../hooks/useCartStore';
 import { useSheetContentWidth } from '../../hooks/useSheetContentWidth';
@@ -8,8 +9,6 @@ import BottomSheet from '../BottomSheet';
 import CartFooter from './CartFooter';
 import CartHeader from './CartHeader';
 import CartLineList from './CartLineList';
-
-const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 /** The cart's lines on a phone. It closes when the cart becomes empty. */
 export default function CartSheet({ catalog, cartStore, cartActions, onCheckout, onClose }) {
