@@ -27,6 +27,7 @@ module.exports = [
       await app.captureScreen('overview');
       await captureDrag(app);
       await getProductRow(app, 'radio', 1).click();
+      await app.getButton(app.t('stats.chart.showAll')).waitFor();
       await app.captureScreen('item');
       await app.pressButton(app.t('stats.chart.showAll'));
       await app.pressButton(app.t('common.allDays'));
@@ -52,6 +53,7 @@ module.exports = [
       await app.pressButton(app.t('common.allDays'));
       await app.page.getByRole('radio', { name: app.t('common.today') }).click();
       await getProductRow(app, 'radio', 0).click();
+      await app.getText(app.t('stats.chart.tooFewProductSales')).waitFor();
       await app.captureScreen('one-sale');
       await app.pressButton(app.t('stats.sum.toggle'));
       await app.pressButton(app.t('stats.sum.selectAll'));
