@@ -7,6 +7,11 @@ async function openSetup(app) {
   await app.openTab(app.t('tabs.Setup'));
 }
 
+async function openEditor(app, tileIndex) {
+  await getTile(app.page, tileIndex).click();
+  await app.page.getByRole('switch').waitFor();
+}
+
 function pressExactButton(app, key) {
   return app.page.getByRole('button', { name: app.t(key), exact: true }).click();
 }
@@ -40,7 +45,7 @@ async function captureArranging(app) {
 
 async function captureEditor(app) {
   await openSetup(app);
-  await getTile(app.page, 1).click();
+  await openEditor(app, 1);
   await app.captureScreen('form');
   await app.pressButton(app.t('productEditor.changePhoto'));
   await app.captureScreen('photo-menu');
@@ -73,7 +78,7 @@ async function capturePages(app) {
 async function captureExtremeValues(app) {
   await openSetup(app);
   await app.captureScreen('grid');
-  await getTile(app.page, 3).click();
+  await openEditor(app, 3);
   await app.captureScreen('editor');
   await app.page.getByRole('switch').scrollIntoViewIfNeeded();
   await app.captureScreen('editor-end');
@@ -85,7 +90,7 @@ async function captureReadOnlyBooth(app) {
   await app.pressButton(/^(Paper Garden|종이 정원)/);
   await app.openTab(app.t('tabs.Setup'));
   await app.captureScreen('grid');
-  await getTile(app.page, 0).click();
+  await openEditor(app, 0);
   await app.captureScreen('editor');
 }
 
