@@ -66,6 +66,7 @@ module.exports = [
       await openDetails(app, 1);
       await captureScreen('details-pending');
       await app.pressButton(t('pickups.details.handOver'));
+      await app.getButton(t('pickups.filters.pending', { pickupCount: 1 })).waitFor();
       await captureScreen('undo');
       await app.getText(t('pickups.toasts.handed')).click();
       await openDetails(app, 3);
@@ -87,6 +88,7 @@ module.exports = [
     async run(app) {
       const { t, captureScreen } = app;
       await openPickups(app);
+      await app.getText(t('pickups.empty.all.title')).waitFor();
       await captureScreen('empty-list');
       await openCamera(app, [NEW_CODE]);
       await captureScreen('ready');
