@@ -24,7 +24,13 @@ export default function ProductTile({ product, layout, isBadgeHidden = false }) 
   const tint = product.active ? getProductTint(product.color) : palette.track;
 
   return (
-    <View style={[styles.tile, { width: layout.tileWidth, height: layout.tileHeight, backgroundColor: tint }]}>
+    <View
+      style={[
+        styles.tile,
+        photo.source && styles.photoTile,
+        { width: layout.tileWidth, height: layout.tileHeight, backgroundColor: tint },
+      ]}
+    >
       {photo.source && (
         <Image {...photo} aria-hidden fadeDuration={0} style={[styles.photo, !product.active && styles.hiddenPhoto]} />
       )}
@@ -57,7 +63,9 @@ function getTileBadge(t, product) {
 }
 
 const styles = StyleSheet.create({
-  tile: { justifyContent: 'flex-end', overflow: 'hidden', borderRadius: radii.card, ...elevations.card },
+  tile: { justifyContent: 'flex-end', borderRadius: radii.card },
+  // A rounded clip and a shadow are costly to draw, and a plain tinted tile needs neither.
+  photoTile: { overflow: 'hidden', ...elevations.card },
   photo: { flex: 1, width: '100%' },
   hiddenPhoto: { opacity: 0.35 },
   caption: { paddingHorizontal: CAPTION_PADDING, paddingTop: space.xs + 2, paddingBottom: space.sm },

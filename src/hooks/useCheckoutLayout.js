@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { sizes, space } from '../constants/theme';
 import { useViewport } from '../context/ViewportContext';
 import { useSheetContentWidth } from './useSheetContentWidth';
@@ -32,5 +34,5 @@ export function useCheckoutLayout() {
   const contentWidth = useSheetContentWidth();
   const keypadHeight = KEYPAD_ROW_COUNT * (metrics.keyHeight + metrics.keyGap) - metrics.keyGap;
   const panelHeight = metrics.amountBoxHeight + sizes.touchTarget + keypadHeight + 2 * metrics.sectionGap;
-  return { ...metrics, contentWidth, panelHeight };
+  return useMemo(() => ({ ...metrics, contentWidth, panelHeight }), [metrics, contentWidth, panelHeight]);
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,14 +22,34 @@ const BOTTOM_KEYS = ['000', '0'];
  * `onChangeEntry` is the state setter of an entry of domain/amountEntry.js.
  */
 export default function AmountPad({ preset, quickAmounts, maxAmount, layout, onChangeEntry }) {
-  const { t } = useTranslation();
-  const rowStyle = [styles.row, { gap: layout.keyGap }];
-  const keyStyle = [styles.key, { minHeight: layout.keyHeight }];
   const quickKeyWidth = (layout.contentWidth + layout.keyGap) / (quickAmounts.length + 1) - layout.keyGap;
   const quickFontSize = Math.min(
     typography.body.fontSize,
     calculateFittingFontSize(formatInteger(quickAmounts.at(-1)), quickKeyWidth - space.sm),
   );
+
+  return (
+    <>
+      <View style={[styles.row, { gap: layout.keyGap }]}>
+        <QuickKey {...preset} fontSize={quickFontSize} />
+        {quickAmounts.map((amount) => (
+          <QuickKey
+            key={amount}
+            label={formatInteger(amount)}
+            fontSize={quickFontSize}
+            onPress={() => onChangeEntry((entry) => addQuickAmount(entry, amount, maxAmount))}
+          />
+        ))}
+      </View>
+      <DigitKeypad maxAmount={maxAmount} layout={layout} onChangeEntry={onChangeEntry} />
+    </>
+  );
+}
+
+const DigitKeypad = memo(function DigitKeypad({ maxAmount, layout, onChangeEntry }) {
+  const { t } = useTranslation();
+  const rowStyle = [styles.row, { gap: layout.keyGap }];
+  const keyStyle = [styles.key, { minHeight: layout.keyHeight }];
 
   function renderDigitKey(digits) {
     return (
@@ -45,37 +66,24 @@ export default function AmountPad({ preset, quickAmounts, maxAmount, layout, onC
   }
 
   return (
-    <>
-      <View style={rowStyle}>
-        <QuickKey {...preset} fontSize={quickFontSize} />
-        {quickAmounts.map((amount) => (
-          <QuickKey
-            key={amount}
-            label={formatInteger(amount)}
-            fontSize={quickFontSize}
-            onPress={() => onChangeEntry((entry) => addQuickAmount(entry, amount, maxAmount))}
-          />
-        ))}
-      </View>
-      <View style={{ gap: layout.keyGap }}>
-        {UPPER_KEY_ROWS.map((keys) => (
-          <View key={keys[0]} style={rowStyle}>
-            {keys.map(renderDigitKey)}
-          </View>
-        ))}
-        <View style={rowStyle}>
-          {BOTTOM_KEYS.map(renderDigitKey)}
-          <IconButton
-            icon="backspace-outline"
-            label={t('checkout.deleteDigit')}
-            onPress={() => onChangeEntry(deleteLastDigit)}
-            style={keyStyle}
-          />
+    <View style={{ gap: layout.keyGap }}>
+      {UPPER_KEY_ROWS.map((keys) => (
+        <View key={keys[0]} style={rowStyle}>
+          {keys.map(renderDigitKey)}
         </View>
+      ))}
+      <View style={rowStyle}>
+        {BOTTOM_KEYS.map(renderDigitKey)}
+        <IconButton
+          icon="backspace-outline"
+          label={t('checkout.deleteDigit')}
+          onPress={() => onChangeEntry(deleteLastDigit)}
+          style={keyStyle}
+        />
       </View>
-    </>
+    </View>
   );
-}
+});
 
 function QuickKey({ label, fontSize, isSelected = false, onPress }) {
   return (

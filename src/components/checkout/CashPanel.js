@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
@@ -12,7 +12,7 @@ import MessagePanel from './MessagePanel';
 const QUICK_AMOUNTS = [1_000, 5_000, 10_000, 50_000];
 
 /** `entry` is null while Exact is chosen. */
-export default function CashPanel({ total, received, entry, layout, onChangeEntry }) {
+function CashPanel({ total, received, entry, layout, onChangeEntry }) {
   const { t } = useTranslation();
   const result = describeChange(t, calculateChange(total, received));
   const announcement = entry && `${result.label} ${result.amountText}`;
@@ -46,6 +46,8 @@ export default function CashPanel({ total, received, entry, layout, onChangeEntr
     </>
   );
 }
+
+export default memo(CashPanel);
 
 function describeChange(t, change) {
   if (change >= 0) return { label: t('checkout.change'), amountText: formatWon(change), tone: 'success' };

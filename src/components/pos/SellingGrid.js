@@ -5,8 +5,8 @@ import { space } from '../../constants/theme';
 import { useViewport } from '../../context/ViewportContext';
 import SellingTile from './SellingTile';
 
-// In viewport heights: the visible one, and two above and below it.
-const RENDER_WINDOW_SIZE = 5;
+// In viewport heights: the visible one, one above it and one below it.
+const RENDER_WINDOW_SIZE = 3;
 
 /** The virtualized POS grid. It starts again from the top when `filterKey` changes. */
 function SellingGrid({ products, filterKey, hasToolbar, layout, cartStore, cartActions, isReadOnly }) {
