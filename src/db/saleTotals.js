@@ -46,10 +46,13 @@ export function listProductTotals(connection, { boothId, day = null }) {
   const { startAt, endAt } = getDayRange(day);
   // Sums every line from a covering index and subtracts the excluded ones, which avoids a lookup per included sale.
   return connection.getAll(
-    `WITH excluded AS (
+    `WITH excluded_sales AS (
+       SELECT id FROM sales WHERE booth_id = ?1 AND status = 'voided'
+       UNION ALL SELECT id FROM sales WHERE booth_id = ?1 AND status = 'completed' AND created_at < ?2
+       UNION ALL SELECT id FROM sales WHERE booth_id = ?1 AND status = 'completed' AND created_at >= ?3
+     ), excluded AS (
        SELECT product_id, SUM(qty) AS qty, SUM(unit_price * qty - discount) AS revenue
-       FROM sales JOIN sale_lines ON sale_id = sales.id
-       WHERE booth_id = ?1 AND NOT (status = 'completed' AND created_at >= ?2 AND created_at < ?3)
+       FROM excluded_sales CROSS JOIN sale_lines ON sale_id = excluded_sales.id
        GROUP BY product_id
      ), totals AS (
        SELECT products.id, name, color, photo_name, owner_member_id, initial_stock, deleted_at, products.position,

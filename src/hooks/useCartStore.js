@@ -6,14 +6,21 @@ import { useDatabase } from '../context/DatabaseContext';
 import { useServices } from '../context/ServicesContext';
 import { useToastActions } from '../context/ToastContext';
 import { saveCurrentCart } from '../db/carts';
-import { createCart, getLineQty, listUnavailableProductIds, removeLines, summarizeCart } from '../domain/cart';
+import {
+  createCart,
+  getLineQty,
+  isCartEmpty,
+  listUnavailableProductIds,
+  removeLines,
+  summarizeCart,
+} from '../domain/cart';
 import { describeError } from '../utils/AppError';
 import { createPersistedStore } from '../utils/createPersistedStore';
 import { useStoreState } from './useValueStore';
 
 /**
  * Returns the store of the booth's current cart, which starts as `storedCart` and drops lines that leave `catalog`.
- * A cart change never re-renders the caller: components subscribe with `useLineQty` or `useCartSummary`.
+ * A cart change never re-renders the caller: components subscribe with the hooks below.
  */
 export function useCartStore({ boothId, storedCart, catalog }) {
   const { t } = useTranslation();
@@ -59,6 +66,10 @@ export function useCartStore({ boothId, storedCart, catalog }) {
 /** Re-renders only when the product's own qty changes. */
 export function useLineQty(cartStore, productId) {
   return useSyncExternalStore(cartStore.subscribe, () => getLineQty(cartStore.getState(), productId));
+}
+
+export function useIsCartEmpty(cartStore) {
+  return useSyncExternalStore(cartStore.subscribe, () => isCartEmpty(cartStore.getState()));
 }
 
 export function useCartSummary(cartStore, catalog) {

@@ -1,6 +1,7 @@
 import { useCallback, useRef } from 'react';
 import { FlatList } from 'react-native';
 
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../constants/limits';
 import { useOpenOverlay } from '../../context/OverlayContext';
 import { useToastActions } from '../../context/ToastContext';
 import { usePickupStatusToggle } from '../../hooks/usePickupStatusToggle';
@@ -9,8 +10,6 @@ import CardSegment from '../CardSegment';
 import { sharedStyles } from '../sharedStyles';
 import PickupDetailsSheet from './PickupDetailsSheet';
 import PickupRow from './PickupRow';
-
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 export default function PickupList({ pickups, isPendingOnly, isReadOnly, onEndReached }) {
   const openOverlay = useOpenOverlay();
@@ -22,7 +21,7 @@ export default function PickupList({ pickups, isPendingOnly, isReadOnly, onEndRe
   const handOverPickup = useCallback(
     (pickup) => {
       // A handed row leaves a pending-only list, so the second tap of a double tap would reach the next order.
-      if (isPendingOnly && performance.now() - lastHandOverAtRef.current < DOUBLE_TAP_INTERVAL_MS) return;
+      if (isPendingOnly && performance.now() - lastHandOverAtRef.current < DOUBLE_TAP_TIMEOUT_MS) return;
       lastHandOverAtRef.current = performance.now();
       toggleStatus(pickup);
     },
