@@ -12,7 +12,7 @@ const LINE_COUNT_CHOICES = [1, 1, 1, 2, 2, 3, 4];
 const QTY_CHOICES = [1, 1, 1, 1, 2];
 
 /** Returns a deterministic generator of numbers in [0, 1): the Park–Miller sequence from `seed`. */
-export function createRandom(seed) {
+function createRandom(seed) {
   const modulus = 2 ** 31 - 1;
   let state = (seed % (modulus - 1)) + 1;
   return () => {

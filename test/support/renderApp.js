@@ -12,7 +12,7 @@ setUpTests();
 // Reanimated observes a scroll offset through a native view tag, which the preset's ScrollView mock lacks.
 ScrollView.prototype.getScrollableNode = () => 1;
 
-export const PHONE_VIEWPORT = { width: 390, height: 844, scale: 3, fontScale: 1 };
+const PHONE_VIEWPORT = { width: 390, height: 844, scale: 3, fontScale: 1 };
 export const TABLET_VIEWPORT = { width: 820, height: 1180, scale: 2, fontScale: 1 };
 
 /**

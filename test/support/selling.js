@@ -18,7 +18,7 @@ export function openCartSheet() {
   return pressElement(getCartBar());
 }
 
-export function waitForSheetExit() {
+function waitForSheetExit() {
   return advanceTime(durations.exitMs);
 }
 
