@@ -22,13 +22,13 @@ export function ArrangeToolbar({ productCount, isReadOnly, onStartMoving, childr
   };
 
   return (
-    <View style={styles.toolbar}>
+    <View style={[styles.toolbar, styles.wrappingToolbar]}>
       {isReadOnly || productCount === 1 ? (
         <AppText {...textProps} color={palette.muted} style={styles.text}>
           {t('common.itemCount', { count: productCount })}
         </AppText>
       ) : (
-        <PressableArea onPress={onStartMoving} style={styles.text}>
+        <PressableArea onPress={onStartMoving} style={styles.hint}>
           <AppText {...textProps} color={palette.muted}>
             {t('setup.dragHint')}
           </AppText>
@@ -37,7 +37,7 @@ export function ArrangeToolbar({ productCount, isReadOnly, onStartMoving, childr
           </AppText>
         </PressableArea>
       )}
-      {children}
+      <View style={styles.actions}>{children}</View>
     </View>
   );
 }
@@ -80,6 +80,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.page,
     paddingVertical: space.xs,
   },
+  wrappingToolbar: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
+  // With large text on a small phone, the actions wrap instead of making the hint narrower than its flexBasis.
+  hint: { flexBasis: 90, flexGrow: 1, justifyContent: 'center' },
+  actions: { flexDirection: 'row', gap: space.sm },
   text: { flex: 1, justifyContent: 'center' },
   instruction: {
     flex: 1,
