@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { palette, sizes, space } from '../constants/theme';
 import AppIcon from './AppIcon';
-import AppText from './AppText';
 import PressableArea from './PressableArea';
+import RowText from './RowText';
 
 /** A row of a card or a menu. `children` are drawn at its end. With `onPress` it is a button with a chevron. */
 export default function ListRow({
@@ -20,16 +20,7 @@ export default function ListRow({
   const content = (
     <>
       {icon && <AppIcon name={icon} size={22} color={color} />}
-      <View style={styles.text}>
-        <AppText weight="semibold" color={color}>
-          {label}
-        </AppText>
-        {Boolean(description) && (
-          <AppText variant="small" color={palette.muted}>
-            {description}
-          </AppText>
-        )}
-      </View>
+      <RowText label={label} description={description} color={color} style={styles.text} />
       {children}
     </>
   );

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { durations, elevations, palette, radii, space } from '../constants/theme';
-import AppText from './AppText';
 import PressableArea from './PressableArea';
+import RowText from './RowText';
 
 const THUMB_SIZE = 27;
 const THUMB_TRAVEL = 20;
@@ -18,16 +18,7 @@ export default function SwitchRow({ label, description, labelVariant = 'body', v
       onPress={() => onChange(!value)}
       style={[styles.row, style]}
     >
-      <View style={styles.text}>
-        <AppText variant={labelVariant} weight="semibold">
-          {label}
-        </AppText>
-        {Boolean(description) && (
-          <AppText variant="small" color={palette.muted}>
-            {description}
-          </AppText>
-        )}
-      </View>
+      <RowText label={label} description={description} variant={labelVariant} style={styles.text} />
       <View style={[styles.track, value && styles.activeTrack, disabled && styles.disabled]}>
         <Animated.View
           style={[
