@@ -209,3 +209,9 @@ describe('paging', () => {
     expect(countLoadedSales()).toBe(80);
   });
 });
+
+test('a day header of an earlier year names the year', async () => {
+  await renderRecords([{ createdAt: Date.parse('2026-11-08T12:00:00+09:00'), lines: [{ productName: 'Sticker' }] }]);
+
+  expect(screen.getByRole('heading', { name: 'Nov 8, 2026' })).toBeOnTheScreen();
+});

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { palette, space } from '../../constants/theme';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useToday } from '../../hooks/useToday';
+import { parseDay } from '../../utils/dates';
 import { formatWon } from '../../utils/money';
 import AppText from '../AppText';
 
@@ -11,7 +12,8 @@ import AppText from '../AppText';
 export default function SaleDayHeader({ day, totals }) {
   const { t } = useTranslation();
   const today = useToday();
-  const dateText = useDateFormatter()('weekdayDate', day);
+  const isCurrentYear = parseDay(day).getFullYear() === parseDay(today).getFullYear();
+  const dateText = useDateFormatter()(isCurrentYear ? 'weekdayDate' : 'fullDate', day);
 
   return (
     <View style={styles.header}>
