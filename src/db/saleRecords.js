@@ -27,3 +27,7 @@ export async function getSalePage(connection, { boothId, day, cursor = null, lim
     hasMore: rows.length > limit,
   };
 }
+
+export function getSale(connection, { boothId, saleId }) {
+  return connection.getFirst('SELECT * FROM sales WHERE id = ? AND booth_id = ?', [saleId, boothId]);
+}

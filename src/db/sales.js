@@ -2,6 +2,7 @@ import { calculateChange } from '../domain/cashPayment';
 import { AppError } from '../utils/AppError';
 import { indexById, sumBy } from '../utils/collections';
 import { deleteCurrentCart } from './carts';
+import { getSale } from './saleRecords';
 
 /**
  * Inserts a completed sale, deletes the booth's current cart, and resolves with the sale.
@@ -11,7 +12,7 @@ import { deleteCurrentCart } from './carts';
 export async function insertSale(connection, { boothId, saleId, lines, method, received }) {
   if (lines.length === 0) throw new RangeError(`lines of sale ${saleId} must not be empty`);
 
-  const storedSale = await connection.getFirst('SELECT * FROM sales WHERE id = ? AND booth_id = ?', [saleId, boothId]);
+  const storedSale = await getSale(connection, { boothId, saleId });
   if (storedSale) return storedSale;
 
   const total = sumBy(lines, (line) => line.unitPrice * line.qty - line.discount);

@@ -75,3 +75,13 @@ test('a sale voided in Records and again by Undo returns its stock once', async 
   await pressButtons([/, Cart$/, 'Clear']);
   expect(getButton('Sticker')).toHaveAccessibleName('Sticker, ₩3,000, 15 left');
 });
+
+test("Undo shows in the sale's open details", async () => {
+  await renderBoothHub(BOOTH);
+  await sellProducts(['Sticker']);
+  await openTab('Records');
+
+  await pressButtons([/[AP]M · /, 'Undo']);
+
+  expect(screen.getByText('Voided on Sun, Jan 17, 2:41 PM')).toBeOnTheScreen();
+});

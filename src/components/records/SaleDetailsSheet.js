@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { palette, radii, sizes, space } from '../../constants/theme';
+import { getSale } from '../../db/saleRecords';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useSaleCorrections } from '../../hooks/useSaleCorrections';
 import { indexById } from '../../utils/collections';
@@ -17,9 +19,12 @@ import SaleIcon from './SaleIcon';
 import SaleLineRow from './SaleLineRow';
 
 /** The receipt of one of the `sales` of `getSalePage`. It closes after a void or a correction is saved. */
-export default function SaleDetailsSheet({ booth, sale, onClose }) {
+export default function SaleDetailsSheet({ booth, sale: listedSale, onClose }) {
   const { t } = useTranslation();
   const formatDateAs = useDateFormatter();
+  // The toast's Undo can void the sale while this sheet is open.
+  const { data: storedSale } = useDatabaseQuery(getSale, { boothId: booth.id, saleId: listedSale.id });
+  const sale = { ...listedSale, ...storedSale };
   const { requestVoid, requestMethodChange } = useSaleCorrections(sale, onClose);
 
   const membersById = indexById(booth.members);
