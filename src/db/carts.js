@@ -13,6 +13,21 @@ export function listHeldCarts(connection, { boothId }) {
   return listCarts(connection, { boothId, isHeld: true });
 }
 
+/** Like `listHeldCarts`, with the `productIdsSoldSinceHold` of each cart. */
+export async function listHeldCartsWithLaterSales(connection, { boothId }) {
+  const carts = [];
+  for (const cart of await listHeldCarts(connection, { boothId })) {
+    const rows = await connection.getAll(
+      `SELECT DISTINCT product_id
+       FROM sales CROSS JOIN sale_lines ON sale_id = sales.id
+       WHERE booth_id = ? AND created_at >= ? AND status = 'completed'`,
+      [boothId, cart.heldAt],
+    );
+    carts.push({ ...cart, productIdsSoldSinceHold: rows.map((row) => row.productId) });
+  }
+  return carts;
+}
+
 export function saveCurrentCart(connection, { boothId, cart }) {
   return replaceCurrentCart(connection, { boothId, cart, heldAt: null });
 }

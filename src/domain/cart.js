@@ -54,6 +54,16 @@ export function needsSoldOutWarning(cart, product) {
   return getLineQty(cart, product.id) === Math.max(remainingStock, 0);
 }
 
+/** Lists the products of `heldCart` that sales made during the hold have left with too little stock for it. */
+export function listProductsSoldOutDuringHold(heldCart, catalog) {
+  return heldCart.lines.flatMap(({ productId, qty }) => {
+    const product = catalog.productsById.get(productId);
+    if (!product || !heldCart.productIdsSoldSinceHold.includes(productId)) return [];
+    const remainingStock = calculateRemainingStock(product);
+    return remainingStock !== null && qty > remainingStock ? [product] : [];
+  });
+}
+
 export function allowOverselling(cart, productId) {
   return { ...cart, oversoldProductIds: [...cart.oversoldProductIds, productId] };
 }

@@ -114,3 +114,41 @@ test('a held cart of only hidden items cannot be resumed', async () => {
   expect(screen.getByText('Its items are no longer on sale.')).toBeOnTheScreen();
   expect(getButton('Resume')).toBeDisabled();
 });
+
+describe('the sold-out warning on resuming', () => {
+  async function resumeAfterSellingSticker(initialStock) {
+    await renderBoothHub({ products: [{ ...STICKER, initialStock }] });
+    await holdProducts(['Sticker']);
+    await sellProducts(['Sticker']);
+    await pressButtons(['Held 1', 'Resume']);
+  }
+
+  test('names an item that sold out during the hold', async () => {
+    await resumeAfterSellingSticker(1);
+
+    expect(screen.getByText(/^Stock ran short while this cart was on hold: Sticker\./)).toBeOnTheScreen();
+  });
+
+  test('resumes the cart once it is confirmed', async () => {
+    await resumeAfterSellingSticker(1);
+
+    await pressButton('Sell anyway');
+
+    expect(getCartBar()).toHaveAccessibleName('1 item · 1 pc, ₩3,000, Cart');
+  });
+
+  test('does not appear while the stock covers the cart', async () => {
+    await resumeAfterSellingSticker(2);
+
+    expect(getCartBar()).toHaveAccessibleName('1 item · 1 pc, ₩3,000, Cart');
+  });
+
+  test('is not repeated for an item confirmed before the hold', async () => {
+    await renderBoothHub({ products: [{ ...STICKER, initialStock: 0 }] });
+    await holdProducts(['Sticker', 'Sell anyway']);
+
+    await pressButtons(['Held 1', 'Resume']);
+
+    expect(getCartBar()).toHaveAccessibleName('1 item · 1 pc, ₩3,000, Cart');
+  });
+});

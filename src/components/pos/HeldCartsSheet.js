@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useOpenOverlay } from '../../context/OverlayContext';
-import { deleteHeldCart, listHeldCarts } from '../../db/carts';
-import { summarizeCart } from '../../domain/cart';
+import { deleteHeldCart, listHeldCartsWithLaterSales } from '../../db/carts';
+import { listProductsSoldOutDuringHold, summarizeCart } from '../../domain/cart';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useDatabaseWrite } from '../../hooks/useDatabaseWrite';
 import BottomSheet from '../BottomSheet';
@@ -16,10 +16,20 @@ export default function HeldCartsSheet({ boothId, catalog, hasCurrentCart, onRes
   const { t } = useTranslation();
   const openOverlay = useOpenOverlay();
   const writeDatabase = useDatabaseWrite();
-  const query = useDatabaseQuery(listHeldCarts, { boothId });
+  const query = useDatabaseQuery(listHeldCartsWithLaterSales, { boothId });
 
-  async function resumeCart(cartId) {
-    if (await onResume(cartId)) onClose();
+  function confirmOverselling(products) {
+    return openOverlay(ConfirmSheet, {
+      title: t('tile.soldOut'),
+      message: t('pos.soldOut.duringHold', { names: products.map((product) => product.name).join(', ') }),
+      confirmLabel: t('pos.soldOut.confirm'),
+    });
+  }
+
+  async function resumeCart(cart) {
+    const soldOutProducts = listProductsSoldOutDuringHold(cart, catalog);
+    if (soldOutProducts.length > 0 && !(await confirmOverselling(soldOutProducts))) return;
+    if (await onResume(cart.id)) onClose();
   }
 
   async function discardCart(cartId) {
@@ -45,7 +55,7 @@ export default function HeldCartsSheet({ boothId, catalog, hasCurrentCart, onRes
               key={cart.id}
               heldAt={cart.heldAt}
               summary={summarizeCart(cart, catalog)}
-              onResume={() => resumeCart(cart.id)}
+              onResume={() => resumeCart(cart)}
               onDiscard={() => discardCart(cart.id)}
             />
           ))

@@ -23,6 +23,7 @@ export default {
     soldOut: {
       noStock: '“{{name}}” has no stock left. You can still sell it.',
       allInCart: 'All the remaining stock of “{{name}}” is already in the cart. You can still sell more.',
+      duringHold: 'Stock ran short while this cart was on hold: {{names}}. You can still sell it.',
       confirm: 'Sell anyway',
     },
   },

@@ -23,6 +23,7 @@ export default {
     soldOut: {
       noStock: '‘{{name}}’ 재고가 없어요. 그래도 판매할 수 있어요.',
       allInCart: '‘{{name}}’ 남은 재고를 모두 담았어요. 그래도 더 판매할 수 있어요.',
+      duringHold: '보류하는 동안 {{names}} 재고가 부족해졌어요. 그래도 판매할 수 있어요.',
       confirm: '그래도 판매',
     },
   },
